@@ -1,0 +1,68 @@
+import type {InitialState} from '@react-navigation/native';
+import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
+import {useFonts} from 'expo-font';
+import {Provider} from 'jotai';
+import {type ReactElement, useState} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  SafeAreaProvider,
+  initialWindowMetrics,
+} from 'react-native-safe-area-context';
+
+import {ThemeScope} from '@/components/ThemeScope';
+import {ToastHost} from '@/components/ToastHost';
+import {FONT_ASSETS} from '@/constant/fonts';
+import {ServicesContext} from '@/hooks/useServices';
+import {PromptHost} from '@/modals/PromptHost';
+import {Navigation} from '@/navigation/Navigation';
+import type {Services} from '@/services/Services';
+
+import './global.css';
+
+/** Routes and searches may be answered on the device, so they never wait for a connection. */
+const createQueryClient = (): QueryClient =>
+  new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnWindowFocus: false,
+        gcTime: 0,
+      },
+      mutations: {networkMode: 'always', gcTime: 0},
+    },
+  });
+
+export function App({
+  services,
+  initialState,
+}: {
+  services: Services;
+  initialState?: InitialState;
+}): ReactElement | null {
+  const [queryClient] = useState(createQueryClient);
+  const [fontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  if (!fontsLoaded && !fontError) {
+    return null;
+  }
+  return (
+    <ServicesContext.Provider value={services}>
+      <Provider store={services.store}>
+        <I18nextProvider i18n={services.i18n}>
+          <QueryClientProvider client={queryClient}>
+            <GestureHandlerRootView style={{flex: 1}}>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <ThemeScope style={{flex: 1}}>
+                  <Navigation initialState={initialState} />
+                  <PromptHost />
+                  <ToastHost />
+                </ThemeScope>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </QueryClientProvider>
+        </I18nextProvider>
+      </Provider>
+    </ServicesContext.Provider>
+  );
+}

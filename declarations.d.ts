@@ -1,0 +1,11 @@
+declare module '*.css';
+
+declare module '*.otf' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.wav' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,38 @@
+import {test as base, expect} from '@playwright/test';
+
+import {Phone} from './Phone';
+
+const LOOPBACK =
+  /^(blob:|data:|(https?|wss?):\/\/(127\.0\.0\.1|localhost)[:/])/;
+
+/** Every test fails on a console error or a request beyond loopback. */
+export const test = base.extend<{phone: Phone}>({
+  phone: [
+    async ({page, context}, use) => {
+      const phone = new Phone(page);
+      const faults: string[] = [];
+      page.on('pageerror', error => faults.push(`thrown: ${error.stack}`));
+      page.on('console', message => {
+        const text = message.text();
+        if (
+          message.type() === 'error' &&
+          !phone.expectedErrors.some(known => known.test(text))
+        ) {
+          faults.push(`console: ${text}`);
+        }
+      });
+      await context.route(
+        url => !LOOPBACK.test(url.href),
+        route => {
+          faults.push(`request: ${route.request().url()}`);
+          return route.abort();
+        },
+      );
+      await use(phone);
+      expect(faults).toEqual([]);
+    },
+    {auto: true},
+  ],
+});
+
+export {expect};

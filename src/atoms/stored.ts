@@ -1,0 +1,83 @@
+import {type Getter, type WritableAtom, atom} from 'jotai';
+import type {z} from 'zod';
+
+import type {Records} from '@/services/storage/records';
+
+import {type Host, hostAtom} from './host';
+
+type Update<Value> = Value | ((previous: Value) => Value);
+
+/** Writing returns false if the disk refused; the value then lasts until the app closes. */
+export type StoredAtom<Value> = WritableAtom<Value, [Update<Value>], boolean>;
+
+function backedAtom<Value>(
+  load: (host: Host) => Value,
+  save: (records: Records, next: Value, previous: Value) => boolean,
+): StoredAtom<Value> {
+  const heldAtom = atom(get => atom({value: load(get(hostAtom))}));
+  const read = (get: Getter): Value => get(get(heldAtom)).value;
+  return atom(read, (get, set, update: Update<Value>) => {
+    const previous = read(get);
+    const value = update instanceof Function ? update(previous) : update;
+    set(get(heldAtom), {value});
+    return save(get(hostAtom).records, value, previous);
+  });
+}
+
+/** One value under one key. */
+export const storedAtom = <Value>(
+  key: string,
+  schema: z.ZodType<Value>,
+  initial: Value,
+): StoredAtom<Value> =>
+  backedAtom(
+    ({records}) => records.read(key, schema) ?? initial,
+    (records, value) => records.write(key, value),
+  );
+
+/** An object whose sound fields survive damage to the others. */
+export function storedFieldsAtom<Value extends object>(
+  key: string,
+  schema: z.ZodType<Value> & {shape: Partial<Record<string, z.ZodType>>},
+  defaults: (host: Host) => Value,
+): StoredAtom<Value> {
+  return backedAtom(
+    host =>
+      host.records.read(key, schema, damaged => ({
+        ...defaults(host),
+        ...Object.fromEntries(
+          Object.entries(damaged ?? {}).filter(
+            ([field, value]) => schema.shape[field]?.safeParse(value).success,
+          ),
+        ),
+      })) ?? defaults(host),
+    (records, value) => records.write(key, value),
+  );
+}
+
+/**
+ * A set of items with a key each, so that damage to one spares the rest and a
+ * change rewrites only its own item. The order is not stored.
+ */
+export const storedItemsAtom = <Item extends {id: string}>(
+  prefix: string,
+  schema: z.ZodType<Item>,
+): StoredAtom<Item[]> =>
+  backedAtom(
+    ({records}) =>
+      records.keys(prefix).flatMap(key => records.read(key, schema) ?? []),
+    (records, items, previous) => {
+      const stale = new Map(previous.map(item => [item.id, item]));
+      let saved = true;
+      for (const item of items) {
+        if (stale.get(item.id) !== item) {
+          saved = records.write(prefix + item.id, item) && saved;
+        }
+        stale.delete(item.id);
+      }
+      if (saved) {
+        stale.forEach(item => records.remove(prefix + item.id));
+      }
+      return saved;
+    },
+  );

@@ -1,0 +1,8 @@
+import {atom} from 'jotai';
+
+export interface Toast {
+  message: string;
+  action?: {label: string; onPress: () => void};
+}
+
+export const toastAtom = atom<Toast | null>(null);

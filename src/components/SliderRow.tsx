@@ -1,0 +1,73 @@
+import Slider from '@react-native-community/slider';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {clamp} from '@/engine/geo/measure';
+import {useColors} from '@/hooks/useColors';
+import type {Range} from '@/models/CarProfile';
+
+import {IconButton} from './IconButton';
+import {Label} from './Label';
+
+/** A slider between two step buttons, which also serve screen readers. */
+export function SliderRow({
+  title,
+  reading,
+  range: {min, max, step},
+  value,
+  onChange,
+}: {
+  title: string;
+  /** The value as the driver reads it. */
+  reading: string;
+  range: Range;
+  value: number;
+  onChange: (value: number) => void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const colors = useColors();
+  const change = (to: number): void =>
+    onChange(
+      clamp(Number((Math.round(to / step) * step).toFixed(4)) + 0, min, max),
+    );
+  return (
+    <View className="gap-1 px-5 py-1.5">
+      <View className="flex-row justify-between gap-3">
+        <Label className="shrink">{title}</Label>
+        <Label weight="bold">{reading}</Label>
+      </View>
+      <View className="flex-row items-center gap-3">
+        <IconButton
+          icon={Minus}
+          label={t('less', {name: title})}
+          disabled={value <= min}
+          className="rounded-xl bg-field"
+          onPress={() => change(value - step)}
+        />
+        <View aria-hidden className="flex-1">
+          <Slider
+            style={{height: 44}}
+            minimumValue={min}
+            maximumValue={max}
+            step={step}
+            value={value}
+            onValueChange={change}
+            minimumTrackTintColor={colors.accent}
+            maximumTrackTintColor={colors.outline}
+            thumbTintColor={colors.accent}
+          />
+        </View>
+        <IconButton
+          icon={Plus}
+          label={t('more', {name: title})}
+          disabled={value >= max}
+          className="rounded-xl bg-field"
+          onPress={() => change(value + step)}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import type {MapDatum} from '@/engine/geo/coordinate';
+import type {Region} from '@/engine/geo/region';
+import type {GuidanceView} from '@/engine/guidance/GuidanceView';
+import type {CarState} from '@/engine/matching/CarState';
+import type {SpeedLimit} from '@/models/SpeedLimit';
+import type {Trip} from '@/models/Trip';
+
+export type TripFigures = Pick<
+  Trip,
+  'distanceM' | 'movingS' | 'avgKmh' | 'maxKmh'
+>;
+
+/** Everything the glass can show. Null means unknown, and shows nothing. */
+export interface DriveView {
+  at: number;
+  /** With the speedometer match applied. */
+  speedKmh: number | null;
+  altitudeM: number | null;
+  car: CarState | null;
+  region: Region | null;
+  limit: SpeedLimit | null;
+  nextLimit: {limit: SpeedLimit; distanceM: number} | null;
+  overspeed: boolean;
+  camera: {distanceM: number} | null;
+  breakDue: boolean;
+  trip: TripFigures | null;
+  guidance: GuidanceView | null;
+  /** The drive fits a road source only in `datum`, which is not the one it declares. */
+  wrongDatum: {sourceId: string; datum: MapDatum} | null;
+}
+
+export const BLANK_VIEW: DriveView = {
+  at: 0,
+  speedKmh: null,
+  altitudeM: null,
+  car: null,
+  region: null,
+  limit: null,
+  nextLimit: null,
+  overspeed: false,
+  camera: null,
+  breakDue: false,
+  trip: null,
+  guidance: null,
+  wrongDatum: null,
+};

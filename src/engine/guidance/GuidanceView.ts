@@ -1,0 +1,22 @@
+import type {Destination} from '@/models/Place';
+import type {Lane, Route, Step} from '@/models/Route';
+
+export interface NextTurn {
+  step: Step;
+  distanceM: number;
+  /** The step's lanes, once they are near enough to be the ones ahead. */
+  lanes: Lane[] | null;
+  /** A second manoeuvre that follows closely. */
+  then: Step | null;
+}
+
+export interface GuidanceView {
+  /** `finding`: no route yet. `joining`: the car has yet to reach the route. */
+  state: 'finding' | 'joining' | 'navigating' | 'rerouting' | 'arrived';
+  destination: Destination;
+  route: Route | null;
+  /** Progress along the route. */
+  alongM: number;
+  next: NextTurn | null;
+  remaining: {distanceM: number; durationS: number} | null;
+}

@@ -1,0 +1,81 @@
+import type {Wgs84} from '@/engine/geo/coordinate';
+import {METRES_PER_DEGREE, RADIANS, clamp} from '@/engine/geo/measure';
+
+import type {Layer} from './cell';
+
+/** Cells to a degree, along each axis. */
+export const CELLS_PER_DEGREE: Record<Layer, number> = {
+  roads: 50,
+  places: 50,
+  buildings: 100,
+  major: 5,
+  towns: 1,
+};
+
+export interface Box {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
+/** Columns wrap at the 180th meridian. */
+function keyOf(layer: Layer, row: number, column: number): string {
+  const half = 180 * CELLS_PER_DEGREE[layer];
+  return `${row}_${((column + 3 * half) % (2 * half)) - half}`;
+}
+
+export function keyAt(layer: Layer, lat: number, lon: number): string {
+  const per = CELLS_PER_DEGREE[layer];
+  return keyOf(layer, Math.floor(lat * per), Math.floor(lon * per));
+}
+
+export function boxOfKey(layer: Layer, key: string): Box {
+  const per = CELLS_PER_DEGREE[layer];
+  const [row, column] = key.split('_').map(Number);
+  return {
+    south: row / per,
+    west: column / per,
+    north: (row + 1) / per,
+    east: (column + 1) / per,
+  };
+}
+
+/** A box that crosses the 180th meridian runs on past ±180. */
+export function keysInBox(layer: Layer, box: Box): string[] {
+  const per = CELLS_PER_DEGREE[layer];
+  const keys: string[] = [];
+  for (let row = Math.floor(box.south * per); row <= box.north * per; row++) {
+    for (
+      let column = Math.floor(box.west * per);
+      column <= box.east * per;
+      column++
+    ) {
+      keys.push(keyOf(layer, row, column));
+    }
+  }
+  return keys;
+}
+
+export function boxAround({lat, lon}: Wgs84, radiusM: number): Box {
+  const dLat = radiusM / METRES_PER_DEGREE;
+  const dLon = dLat / Math.cos(clamp(lat, -85, 85) * RADIANS);
+  return {
+    south: lat - dLat,
+    west: lon - dLon,
+    north: lat + dLat,
+    east: lon + dLon,
+  };
+}
+
+/** The centre's own cell comes first. */
+export const keysAround = (
+  layer: Layer,
+  centre: Wgs84,
+  radiusM: number,
+): string[] => [
+  ...new Set([
+    keyAt(layer, centre.lat, centre.lon),
+    ...keysInBox(layer, boxAround(centre, radiusM)),
+  ]),
+];

@@ -1,0 +1,14 @@
+export {default as common} from './common.json';
+export {default as home} from './home.json';
+export {default as places} from './places.json';
+export {default as search} from './search.json';
+export {default as hud} from './hud.json';
+export {default as glass} from './glass.json';
+export {default as route} from './route.json';
+export {default as paywall} from './paywall.json';
+export {default as roads} from './roads.json';
+export {default as trips} from './trips.json';
+export {default as settings} from './settings.json';
+export {default as obd} from './obd.json';
+export {default as voice} from './voice.json';
+export {default as native} from './native.json';

@@ -1,0 +1,49 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@/components/Button';
+import {Label} from '@/components/Label';
+
+import {Sheet, type SheetState} from './Sheet';
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirm,
+  decline,
+  danger = false,
+  onConfirm,
+  ...state
+}: SheetState & {
+  title: string;
+  message: string;
+  confirm: string;
+  decline?: string;
+  danger?: boolean;
+  onConfirm: () => void;
+}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Sheet
+      {...state}
+      title={title}
+      footer={
+        <>
+          <Button
+            look="secondary"
+            title={decline ?? t('cancel')}
+            className="flex-1"
+            onPress={state.onClose}
+          />
+          <Button
+            look={danger ? 'danger' : 'primary'}
+            title={confirm}
+            className="flex-1"
+            onPress={onConfirm}
+          />
+        </>
+      }>
+      <Label className="px-5 text-muted">{message}</Label>
+    </Sheet>
+  );
+}

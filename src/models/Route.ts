@@ -1,0 +1,74 @@
+import type {LatLon} from '@/engine/geo/coordinate';
+import type {DrivingSide} from '@/engine/geo/region';
+
+import type {Destination} from './Place';
+
+type Side = 'left' | 'right';
+
+export type Maneuver =
+  | 'depart'
+  | 'straight'
+  | 'arrive'
+  | 'ferry'
+  | 'roundabout'
+  | `${'turn' | 'slight' | 'sharp' | 'keep' | 'ramp' | 'exit' | 'merge' | 'uturn'}-${Side}`;
+
+export type LaneDirection =
+  'through' | 'reverse' | Side | `${'slight' | 'sharp' | 'merge_to'}_${Side}`;
+
+export interface Lane {
+  directions: LaneDirection[];
+  recommended: boolean;
+  /** Which of a recommended lane's arrows to follow. */
+  follow?: LaneDirection;
+}
+
+/** A map name (`name`) and its translations, keyed by language tag. */
+export type Names = {name: string} & Partial<Record<string, string>>;
+
+/** A manoeuvre at `lat`, `lon` (WGS-84). */
+export interface Step {
+  /** English, for logs and the terminal. Screens and voice word their own. */
+  instruction: string;
+  maneuver: Maneuver;
+  /** From this manoeuvre to the next. */
+  distanceM: number;
+  lat: number;
+  lon: number;
+  lanes: Lane[] | null;
+  /** From the route's start to this manoeuvre. */
+  atM: number;
+  /** How far the car turns, clockwise; on a roundabout, from entry to exit. */
+  turnDeg: number;
+  drivingSide: DrivingSide;
+  /** The road entered, its number, and what its signpost says. */
+  street: Names | null;
+  ref: string | null;
+  toward: string | null;
+  exitNumber: string | null;
+  roundaboutExit: number | null;
+}
+
+export interface Route {
+  id: string;
+  distanceM: number;
+  durationS: number;
+  polyline: LatLon[];
+  steps: Step[];
+  hasTolls: boolean;
+  hasHighways: boolean;
+  /** The road that carries most of the route. */
+  via: Names | null;
+}
+
+export interface RouteOptions {
+  avoidTolls: boolean;
+  avoidHighways: boolean;
+}
+
+export interface RouteSession extends RouteOptions {
+  destination: Destination;
+  routes: Route[];
+  selectedIndex: number;
+  state: 'previewing' | 'navigating' | 'rerouting' | 'arrived' | 'cancelled';
+}

@@ -1,0 +1,1 @@
+export {CarLaunchScreen} from './CarLaunchScreen';

@@ -1,0 +1,1 @@
+export {FilmGuideScreen} from './FilmGuideScreen';

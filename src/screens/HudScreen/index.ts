@@ -1,0 +1,1 @@
+export {HudScreen} from './HudScreen';

@@ -1,0 +1,1 @@
+export {ObdPairScreen} from './ObdPairScreen';

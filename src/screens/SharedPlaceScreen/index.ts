@@ -1,0 +1,1 @@
+export {SharedPlaceScreen} from './SharedPlaceScreen';

@@ -1,0 +1,11 @@
+import type {Settings} from '@/models/Settings';
+import type {Unsubscribe} from '@/services/Unsubscribe';
+
+export type CarDevice = NonNullable<Settings['carDevice']>;
+
+export interface CarLink {
+  /** Android's paired Bluetooth devices, or null if the permission is refused. */
+  pairedDevices(): Promise<CarDevice[] | null>;
+  /** The car connects while the app is in front. Follows the auto-start setting. */
+  onConnect(listener: () => void): Unsubscribe;
+}

@@ -1,0 +1,17 @@
+import {getCalendars, getLocales} from 'expo-localization';
+import {getModel, getVersion} from 'react-native-device-info';
+
+import type {Services} from '@/services/Services';
+
+import type {Device} from './Device';
+
+export function createDevice(_services: Services): Device {
+  const locales = getLocales();
+  return {
+    languageTags: locales.map(locale => locale.languageTag),
+    regionCode: locales[0]?.regionCode ?? null,
+    uses24HourClock: getCalendars()[0]?.uses24hourClock ?? true,
+    model: getModel(),
+    appVersion: getVersion(),
+  };
+}

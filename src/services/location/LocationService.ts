@@ -1,0 +1,27 @@
+import type {Fix} from '@/models/Fix';
+import type {Unsubscribe} from '@/services/Unsubscribe';
+
+export type LocationAccess =
+  | 'unasked'
+  | 'granted'
+  /** Refused, and the system would ask again. */
+  | 'denied'
+  /** Refused, and only the system's settings can change that. */
+  | 'blocked'
+  | 'approximate'
+  /** Location is switched off for the whole phone. */
+  | 'off';
+
+export interface LocationService {
+  /** Never shows a prompt. */
+  access(): Promise<LocationAccess>;
+  request(): Promise<LocationAccess>;
+  /** All callers share one watcher, which stops with the last of them. */
+  watch(
+    onFix: (fix: Fix) => void,
+    onAccess?: (access: LocationAccess) => void,
+  ): Unsubscribe;
+  /** A recent fix, waiting a few seconds for one. Never prompts; null without access. */
+  current(): Promise<Fix | null>;
+  openSettings(): void;
+}

@@ -1,0 +1,10 @@
+import type {ObdSample} from '@/models/ObdSample';
+import type {Unsubscribe} from '@/services/Unsubscribe';
+
+export interface Obd {
+  /** Connects, and reconnects by itself. Null says that no reading is fresh. */
+  watch(
+    deviceId: string,
+    listener: (sample: ObdSample | null) => void,
+  ): Unsubscribe;
+}

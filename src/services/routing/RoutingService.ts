@@ -1,0 +1,16 @@
+import type {Wgs84} from '@/engine/geo/coordinate';
+import type {Route, RouteOptions} from '@/models/Route';
+
+export interface RouteRequest extends RouteOptions {
+  /** Which way the car points at the start. */
+  headingDeg?: number | null;
+  /** One route is enough, and stored cells are preferred to a request. */
+  quick?: boolean;
+  /** Makes no request at all. */
+  storedOnly?: boolean;
+}
+
+export interface RoutingService {
+  /** One to three routes, best first. Rejects with a `ServiceError`. */
+  routes(from: Wgs84, to: Wgs84, options: RouteRequest): Promise<Route[]>;
+}

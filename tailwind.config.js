@@ -1,0 +1,16 @@
+const {LIGHT} = require('./src/constant/colors');
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: ['./App.tsx', './src/**/*.{ts,tsx}'],
+  darkMode: 'class',
+  presets: [require('nativewind/preset')],
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(
+        Object.keys(LIGHT).map(token => [token, `var(--${token})`]),
+      ),
+    },
+  },
+};

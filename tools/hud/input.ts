@@ -1,0 +1,53 @@
+import {readFileSync} from 'node:fs';
+import {z} from 'zod';
+
+import type {MapDatum} from '@/engine/geo/coordinate';
+import type {Locale} from '@/models/Language';
+
+export interface MapOptions {
+  map?: string;
+  mapDatum: MapDatum;
+  language: Locale;
+}
+
+/** A fault in what the user gave; printed without a stack. */
+export class InputError extends Error {}
+
+export const idSchema = z.union([z.string(), z.number()]);
+
+export const latLonSchema = z.tuple([
+  z.number().min(-90).max(90),
+  z.number().min(-180).max(180),
+]);
+
+export function readInput(path: string): string {
+  try {
+    return new TextDecoder('utf-8', {fatal: true}).decode(
+      readFileSync(path === '-' ? 0 : path),
+    );
+  } catch (error) {
+    throw new InputError(`cannot read ${path}: ${(error as Error).message}`);
+  }
+}
+
+/** Checks every line before any is answered. Blank lines are skipped. */
+export function parseLines<Item>(
+  text: string,
+  schema: z.ZodType<Item>,
+): Item[] {
+  return text.split(/\r\n?|\n/).flatMap((line, index) => {
+    try {
+      return line.trim() ? [schema.parse(JSON.parse(line))] : [];
+    } catch (error) {
+      const cause =
+        error instanceof z.ZodError
+          ? `${error.issues[0].path.join('.')}: ${error.issues[0].message}`
+          : 'not a JSON object; the input has one a line';
+      throw new InputError(`line ${index + 1}: ${cause}`);
+    }
+  });
+}
+
+export function printLine(reply: object): void {
+  process.stdout.write(`${JSON.stringify(reply)}\n`);
+}

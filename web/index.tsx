@@ -1,0 +1,24 @@
+import {registerRootComponent} from 'expo';
+
+import {SCREENS} from '@/navigation/screens';
+import {createServices} from '@/services/createServices';
+
+import {App} from '../App';
+
+const services = createServices();
+
+const markLanguage = (): void => {
+  document.documentElement.lang = services.i18n.language;
+};
+services.i18n.on('languageChanged', markLanguage);
+markLanguage();
+
+// An address such as /settings opens that screen, with Home behind it.
+const opened = Object.entries(SCREENS).filter(
+  ([, {path}]) => `/${path}` === window.location.pathname,
+);
+const routes = [{name: 'Home'}, ...opened.map(([name]) => ({name}))];
+
+registerRootComponent(() => (
+  <App services={services} initialState={{routes}} />
+));
