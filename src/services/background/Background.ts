@@ -11,3 +11,5 @@ export interface Background {
   /** Keeps location, audio and the clock running until it is unsubscribed. */
   keepRunning(listener: BackgroundListener): Unsubscribe;
 }
+
+export const TICK_MS = 1000;

@@ -1,0 +1,12 @@
+import type {Services} from '@/services/Services';
+
+import {type Background, TICK_MS} from './Background';
+
+export function createBackground(_services: Services): Background {
+  return {
+    keepRunning(listener) {
+      const clock = setInterval(() => listener.onTick(), TICK_MS);
+      return () => clearInterval(clock);
+    },
+  };
+}

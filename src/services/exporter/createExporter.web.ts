@@ -1,0 +1,15 @@
+import type {Services} from '@/services/Services';
+
+import type {Exporter} from './Exporter';
+
+export function createExporter(_services: Services): Exporter {
+  return {
+    async shareCsv(fileName, content) {
+      const link = document.createElement('a');
+      link.href = URL.createObjectURL(new Blob([content], {type: 'text/csv'}));
+      link.download = fileName;
+      link.click();
+      URL.revokeObjectURL(link.href);
+    },
+  };
+}

@@ -1,0 +1,144 @@
+import type {Loudspeaker} from './Loudspeaker';
+import type {SayOutcome, Voice} from './Voice';
+
+const CALL_CHECK_MS = 500;
+const LONGEST_TONE_MS = 700;
+const SPEECH_BASE_MS = 5000;
+/** Slower than any voice reads Chinese, the slowest script. */
+const SPEECH_MS_PER_CHARACTER = 400;
+
+type Timer = ReturnType<typeof setTimeout>;
+
+interface Sentence {
+  resolve(outcome: SayOutcome): void;
+  timer?: Timer;
+}
+
+/**
+ * One sentence at a time, with other audio ducked from just before it to just
+ * after. Calls are polled, because the systems do not always announce their end.
+ */
+export function voiceOver(speaker: Loudspeaker): Voice {
+  const callListeners = new Set<(interrupted: boolean) => void>();
+  let sentence: Sentence | null = null;
+  let inCall = false;
+  let callCheck: Timer | undefined;
+  let release: Timer | undefined;
+  let duckedSince: number | null = null;
+  let toneEndsAt = 0;
+
+  function duck(): number {
+    clearTimeout(release);
+    if (duckedSince === null) {
+      duckedSince = Date.now();
+      speaker.setDucking(true);
+    }
+    return duckedSince;
+  }
+
+  function releaseWhenQuiet(): void {
+    if (sentence || duckedSince === null) {
+      return;
+    }
+    clearTimeout(release);
+    release = setTimeout(
+      () => {
+        duckedSince = null;
+        speaker.setDucking(false);
+      },
+      Math.max(0, toneEndsAt - Date.now()) + speaker.holdMs,
+    );
+  }
+
+  function end(ended: Sentence | null, outcome: SayOutcome): void {
+    if (!ended || ended !== sentence) {
+      return;
+    }
+    sentence = null;
+    clearTimeout(ended.timer);
+    if (outcome !== 'spoken') {
+      speaker.hush();
+    }
+    releaseWhenQuiet();
+    ended.resolve(outcome);
+  }
+
+  function checkCall(): void {
+    if (speaker.isInCall() !== inCall) {
+      inCall = !inCall;
+      [...callListeners].forEach(listener => listener(inCall));
+    }
+    if (inCall) {
+      end(sentence, 'interrupted');
+    }
+    clearTimeout(callCheck);
+    if (sentence || callListeners.size > 0) {
+      callCheck = setTimeout(checkCall, CALL_CHECK_MS);
+    }
+  }
+
+  function read(
+    mine: Sentence,
+    text: string,
+    voice: string,
+    volume: number,
+  ): void {
+    const begin = (): void => {
+      mine.timer = setTimeout(
+        () => end(mine, 'stopped'),
+        SPEECH_BASE_MS + text.length * SPEECH_MS_PER_CHARACTER,
+      );
+      speaker.speak(text, voice, volume, finished =>
+        end(mine, finished ? 'spoken' : 'stopped'),
+      );
+    };
+    const leadIn = duck() + speaker.leadInMs - Date.now();
+    if (leadIn > 0) {
+      mine.timer = setTimeout(begin, Math.min(leadIn, speaker.leadInMs));
+    } else {
+      begin();
+    }
+  }
+
+  return {
+    say: (text, locale, volume) =>
+      new Promise(resolve => {
+        end(sentence, 'stopped');
+        if (volume === 0) {
+          return resolve('spoken');
+        }
+        const mine: Sentence = {resolve};
+        sentence = mine;
+        clearTimeout(release);
+        mine.timer = setTimeout(() => end(mine, 'noVoice'), SPEECH_BASE_MS);
+        checkCall();
+        speaker
+          .findVoice(locale)
+          .then(voice => {
+            if (voice === undefined) {
+              end(mine, 'noVoice');
+            } else if (mine === sentence) {
+              clearTimeout(mine.timer);
+              read(mine, text, voice, volume);
+            }
+          })
+          .catch(() => end(mine, 'noVoice'));
+      }),
+    play(tone) {
+      duck();
+      toneEndsAt = Date.now() + LONGEST_TONE_MS;
+      releaseWhenQuiet();
+      speaker.play(tone);
+    },
+    stop: () => end(sentence, 'stopped'),
+    onInterruption(listener) {
+      checkCall();
+      callListeners.add(listener);
+      if (inCall) {
+        listener(true);
+      }
+      checkCall();
+      return () => void callListeners.delete(listener);
+    },
+  };
+}
