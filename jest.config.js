@@ -29,7 +29,7 @@ const phone = platform => {
     displayName: platform,
     testMatch: ['**/__tests__/**/*.test.tsx'],
     moduleNameMapper: {
-      '\\.css$': '<rootDir>/testing/phone/empty.js',
+      '\\.(css|otf)$': '<rootDir>/testing/phone/empty.js',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       ...shared.moduleNameMapper,

@@ -1,0 +1,69 @@
+import {atom, useAtomValue} from 'jotai';
+import {type ReactElement, memo, useMemo, useSyncExternalStore} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+import {AppState, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+
+import {driveViewAtom, sceneryAtom} from '@/atoms/drive';
+
+import {MapCanvas} from './MapCanvas';
+import {type MapMode, mapTints} from './mapTints';
+import {CAR_AT} from './shaders';
+
+const hasMapAtom = atom(get => {
+  const {car, guidance} = get(driveViewAtom);
+  return (
+    car !== null &&
+    (get(sceneryAtom).roads.length > 0 || Boolean(guidance?.route))
+  );
+});
+
+const inFront = (): boolean => AppState.currentState !== 'background';
+
+function onAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** The 3D map. A GL context survives neither the background nor a new size, so each gets a fresh one. */
+export const LiveMap = memo(function LiveMap({
+  width,
+  height,
+  color,
+  mode,
+}: {
+  width: number;
+  height: number;
+  color: string;
+  mode: MapMode;
+}): ReactElement | null {
+  const tints = useMemo(() => mapTints(color, mode), [color, mode]);
+  const shown = useSyncExternalStore(onAppState, inFront);
+  if (!useAtomValue(hasMapAtom) || !shown) {
+    return null;
+  }
+  const marker = Math.min(width, height) * 0.14;
+  return (
+    <ErrorBoundary fallback={null}>
+      <View testID="hud-map" style={{width, height}}>
+        <MapCanvas key={`${width}x${height}`} tints={tints} />
+        <View
+          style={{
+            position: 'absolute',
+            left: (width - marker) / 2,
+            top: height * CAR_AT - marker / 2,
+          }}>
+          <Svg width={marker} height={marker} viewBox="0 0 24 24">
+            <Path
+              d="M12 2 22 22 12 17 2 22Z"
+              fill="white"
+              stroke="black"
+              strokeWidth={1.6}
+              strokeLinejoin="round"
+            />
+          </Svg>
+        </View>
+      </View>
+    </ErrorBoundary>
+  );
+});

@@ -1,0 +1,23 @@
+import {GLView} from 'expo-gl';
+import {useStore} from 'jotai';
+import {type ReactElement, useEffect, useRef, useState} from 'react';
+import {useErrorBoundary} from 'react-error-boundary';
+
+import type {MapGl} from './Painter';
+import type {MapTints} from './mapTints';
+import {type RunningMap, runMap} from './runMap';
+
+export function MapCanvas({tints}: {tints: MapTints}): ReactElement {
+  const store = useStore();
+  const {showBoundary} = useErrorBoundary();
+  const [gl, setGl] = useState<MapGl | null>(null);
+  const running = useRef<RunningMap | null>(null);
+
+  useEffect(() => {
+    running.current = gl && runMap(gl, store, showBoundary);
+    return running.current?.stop;
+  }, [gl, store, showBoundary]);
+  useEffect(() => running.current?.setTints(tints), [gl, tints]);
+
+  return <GLView style={{flex: 1}} onContextCreate={setGl} />;
+}

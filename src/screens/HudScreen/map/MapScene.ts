@@ -1,0 +1,165 @@
+import {type Frame, type FramePoint, frameAt} from '@/engine/geo/frame';
+import {distanceM} from '@/engine/geo/measure';
+import type {GuidanceView} from '@/engine/guidance/GuidanceView';
+import type {CarState} from '@/engine/matching/CarState';
+import {
+  GLIDE_MS,
+  type Shot,
+  nextShot,
+  shotBetween,
+} from '@/engine/scene/camera';
+import type {SceneCell} from '@/engine/scene/cellMeshes';
+import type {Mesh} from '@/engine/scene/mesh';
+import {RouteRibbon} from '@/engine/scene/routeMesh';
+
+import type {Painter, Uploaded} from './Painter';
+import type {MapTints} from './mapTints';
+
+/** A road cell takes one draw call and a building cell two; with the route that is 19. */
+const MAX_CELLS = 6;
+const PARKED_DRIFT_M = 25;
+const ROUTE_WIDTH_PER_RANGE = 0.04;
+
+interface Placed {
+  uploaded: Uploaded;
+  frame: Frame;
+  /** Where the mesh's origin lies in the frame of the present glide. */
+  origin: FramePoint;
+}
+
+/** What the map holds and where its camera is. The caller supplies the clock. */
+export class MapScene {
+  tints: MapTints | null = null;
+  private readonly cells = new Map<SceneCell, Placed>();
+  private roads: Placed[] = [];
+  private buildings: Placed[] = [];
+  private parked = false;
+  private ribbon: RouteRibbon | null = null;
+  private route: Uploaded | null = null;
+  private glide: {
+    from: Shot;
+    to: Shot;
+    startedAt: number;
+    frame: Frame;
+  } | null = null;
+
+  constructor(private readonly painter: Painter) {}
+
+  /** Drops every other cell, and returns those of these that still need a mesh. */
+  keepOnly(wanted: SceneCell[]): SceneCell[] {
+    for (const [cell, {uploaded}] of this.cells) {
+      if (!wanted.includes(cell)) {
+        this.painter.release(uploaded);
+        this.cells.delete(cell);
+      }
+    }
+    this.place();
+    return wanted.filter(cell => !this.cells.has(cell));
+  }
+
+  add(cell: SceneCell, mesh: Mesh): void {
+    this.cells.set(cell, {
+      uploaded: this.painter.upload(mesh),
+      frame: mesh.frame,
+      origin: {x: 0, y: 0},
+    });
+    this.place();
+  }
+
+  /** Returns false when nothing would change, as in a parked car. */
+  follow(car: CarState, guidance: GuidanceView | null, now: number): boolean {
+    const line =
+      guidance?.state === 'navigating' || guidance?.state === 'joining'
+        ? guidance.route?.polyline
+        : undefined;
+    const to = nextShot(car, guidance?.next?.distanceM ?? null);
+    const last = this.glide?.to;
+    if (
+      last &&
+      !car.moving &&
+      this.parked &&
+      line === this.ribbon?.line &&
+      distanceM(last.target, to.target) < PARKED_DRIFT_M
+    ) {
+      return false;
+    }
+    this.parked = !car.moving;
+    const frame = frameAt(to.target);
+    this.glide = {from: this.shotAt(now) ?? to, to, startedAt: now, frame};
+    if (line !== this.ribbon?.line) {
+      this.ribbon = line ? new RouteRibbon(line) : null;
+    }
+    if (this.route) {
+      this.painter.release(this.route);
+    }
+    const widthM = to.rangeM * ROUTE_WIDTH_PER_RANGE;
+    this.route =
+      this.ribbon &&
+      this.painter.upload(
+        this.ribbon.meshFrom(guidance?.alongM ?? 0, frame, widthM),
+      );
+    this.place();
+    return true;
+  }
+
+  /** Returns whether the camera is still gliding, and so wants another frame. */
+  draw(now: number): boolean {
+    const shot = this.shotAt(now);
+    const {painter, tints} = this;
+    if (!shot || !this.glide || !tints) {
+      return false;
+    }
+    const eye = this.glide.frame.enter(
+      'wgs84',
+      shot.target.lat,
+      shot.target.lon,
+    );
+    const seen = ({x, y}: FramePoint): FramePoint => ({
+      x: x - eye.x,
+      y: y - eye.y,
+    });
+    painter.begin(shot);
+    for (const {uploaded, origin} of this.roads) {
+      painter.paint(uploaded, seen(origin), tints.road);
+    }
+    for (const {uploaded, origin} of this.buildings) {
+      painter.paint(uploaded, seen(origin), tints.wall, tints.edge);
+    }
+    if (this.route) {
+      painter.paint(this.route, seen({x: 0, y: 0}), tints.route);
+    }
+    painter.end();
+    return shot !== this.glide.to;
+  }
+
+  private shotAt(now: number): Shot | null {
+    const {glide} = this;
+    return (
+      glide &&
+      shotBetween(glide.from, glide.to, (now - glide.startedAt) / GLIDE_MS)
+    );
+  }
+
+  private place(): void {
+    const {glide} = this;
+    if (!glide) {
+      return;
+    }
+    const nearest = (buildings: boolean): Placed[] =>
+      [...this.cells]
+        .filter(([cell]) => (cell.layer === 'buildings') === buildings)
+        .map(([, placed]) => placed)
+        .sort(
+          (a, b) =>
+            Math.hypot(a.origin.x, a.origin.y) -
+            Math.hypot(b.origin.x, b.origin.y),
+        )
+        .slice(0, MAX_CELLS);
+    for (const placed of this.cells.values()) {
+      const {lat, lon} = placed.frame.origin;
+      placed.origin = glide.frame.enter('wgs84', lat, lon);
+    }
+    this.roads = nearest(false);
+    this.buildings = nearest(true);
+  }
+}
