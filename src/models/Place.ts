@@ -11,10 +11,25 @@ export const destinationSchema = z.object({
 export const placeSchema = destinationSchema.extend({
   id: z.string(),
   kind: z.enum(['home', 'work', 'favorite']),
+  /** Favourites are listed by this, lowest first. */
+  order: z.number().default(0),
 });
+
+export const MAX_LABEL_LENGTH = 100;
+
+/** A name that the driver types for a place. */
+export const labelSchema = z
+  .string()
+  .transform(text => text.replace(/\s+/g, ' ').trim())
+  .pipe(z.string().min(1, 'empty').max(MAX_LABEL_LENGTH, 'tooLong'));
 
 export type Destination = z.infer<typeof destinationSchema>;
 export type Place = z.infer<typeof placeSchema>;
+export type PlaceKind = Place['kind'];
+
+/** The kinds of which there is one. */
+export const ANCHORS = ['home', 'work'] as const;
+export type Anchor = (typeof ANCHORS)[number];
 
 /** What `PlaceSearch` returns, in WGS-84. */
 export interface SearchResult {

@@ -1,0 +1,54 @@
+import type {LucideIcon} from 'lucide-react-native';
+import {type ReactElement, useState} from 'react';
+
+import {Label} from '@/components/Label';
+import {ListRow} from '@/components/ListRow';
+import {Sheet} from '@/modals/Sheet';
+
+export interface Action {
+  title: string;
+  detail?: string;
+  icon: LucideIcon;
+  danger?: boolean;
+  run: () => unknown;
+}
+
+/** Opens when mounted. The chosen action runs once the sheet has gone, so it may raise another. */
+export function ActionSheet({
+  title,
+  subtitle,
+  actions,
+  onGone,
+}: {
+  title: string;
+  subtitle?: string;
+  actions: Action[];
+  onGone: () => void;
+}): ReactElement {
+  const [closing, close] = useState<{chosen?: Action}>();
+  return (
+    <Sheet
+      title={title}
+      visible={!closing}
+      onClose={() => close(earlier => earlier ?? {})}
+      onHidden={() => {
+        onGone();
+        closing?.chosen?.run();
+      }}>
+      {!!subtitle && (
+        <Label className="px-5 pb-2 text-sm text-muted">{subtitle}</Label>
+      )}
+      {actions.map(action => (
+        <ListRow
+          key={action.title}
+          title={action.title}
+          detail={action.detail}
+          icon={action.icon}
+          danger={action.danger}
+          end={null}
+          onPress={() => close({chosen: action})}
+        />
+      ))}
+    </Sheet>
+  );
+}

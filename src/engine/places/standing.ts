@@ -1,0 +1,11 @@
+import type {StoredPosition} from '@/engine/geo/coordinate';
+import {metresBetween} from '@/engine/geo/measure';
+import type {Fix} from '@/models/Fix';
+
+/** A pin marks the door, and the car stands at the kerb. */
+const AT_PLACE_M = 50;
+
+/** Whether the car is surely at the place; a vague fix never says so. */
+export const standsAt = (fix: Fix, place: StoredPosition): boolean =>
+  (fix.accuracyM ?? 0) <= AT_PLACE_M &&
+  metresBetween(fix.lat, fix.lon, place.lat, place.lon) <= AT_PLACE_M;
