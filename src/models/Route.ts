@@ -3,7 +3,7 @@ import type {DrivingSide} from '@/engine/geo/region';
 
 import type {Destination} from './Place';
 
-type Side = 'left' | 'right';
+export type Side = 'left' | 'right';
 
 export type Maneuver =
   | 'depart'
@@ -38,6 +38,10 @@ export interface Step {
   lanes: Lane[] | null;
   /** From the route's start to this manoeuvre. */
   atM: number;
+  /** To where it ends: further on for a roundabout or a U-turn across a median. */
+  endM: number;
+  /** To the last side road before it that could be taken for it. */
+  decoyAtM?: number;
   /** How far the car turns, clockwise; on a roundabout, from entry to exit. */
   turnDeg: number;
   drivingSide: DrivingSide;

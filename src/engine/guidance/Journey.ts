@@ -1,0 +1,220 @@
+import {type Wgs84, positionOf, wgs84} from '@/engine/geo/coordinate';
+import {distanceM} from '@/engine/geo/measure';
+import type {CarState} from '@/engine/matching/CarState';
+import type {Destination} from '@/models/Place';
+import type {Route} from '@/models/Route';
+
+import type {GuidanceView, NextTurn} from './GuidanceView';
+import {Itinerary} from './Itinerary';
+import {OFF_ROUTE_M, Progress} from './Progress';
+import {type OpenRequest, RouteRequests} from './RouteRequests';
+import {parkedAtPin, reachedEnd} from './arrival';
+
+export const OFF_ROUTE_S = 5;
+/** Driving against the route counts once it has also covered this. */
+const AGAINST_M = 30;
+/** A route chosen before the drive may be joined this far along. */
+const JOIN_WITHIN_M = 500;
+/** And one that is further from the car than this is asked for again. */
+const STALE_ROUTE_M = 300;
+/** A joining car gets another route once it has drawn this far away again. */
+const DRAWN_AWAY_M = 50;
+/** A route that starts this near where it was asked from continues the car's road. */
+const LEAD_IN_FIT_M = 25;
+/** Following a route this far shows that it was a good one. */
+const SETTLED_M = 200;
+/** Off the route but this near the pin, the driver is looking for a space. */
+const PARKING_M = 60;
+
+/** Getting to one destination: its route, the progress along it, and reroutes. */
+export class Journey {
+  state: GuidanceView['state'] = 'finding';
+  next: NextTurn | null = null;
+  itinerary: Itinerary | null = null;
+  progress: Progress | null = null;
+  readonly pin: Wgs84;
+  private readonly requests: RouteRequests;
+  private reply: {id: number; route: Route | null} | null = null;
+  private strayed: {seconds: number; odometerM: number} | null = null;
+  private nearestM = Infinity;
+  private joinedAtM = 0;
+  private previousAt: number | null = null;
+  private stoodS = 0;
+
+  constructor(
+    readonly destination: Destination,
+    route: Route | null,
+    nextRequestId: () => number,
+  ) {
+    this.pin = positionOf(destination);
+    this.requests = new RouteRequests(nextRequestId);
+    if (route) {
+      this.follow(route, new Progress(route.polyline, null, JOIN_WITHIN_M));
+    }
+  }
+
+  /** Whether the car is on the route, so that its turns may be spoken. */
+  get onCourse(): boolean {
+    return this.state === 'navigating' && !!this.progress?.onRoute;
+  }
+
+  get view(): GuidanceView {
+    const {state, destination, progress} = this;
+    const route = this.itinerary?.route ?? null;
+    const guiding = state === 'joining' || state === 'navigating';
+    return {
+      state,
+      destination,
+      route,
+      alongM: Math.max(0, progress?.alongM ?? 0),
+      next: this.onCourse ? this.next : null,
+      remaining:
+        route && progress && guiding
+          ? {
+              distanceM: progress.remainingM,
+              durationS:
+                (route.durationS * progress.remainingM) /
+                Math.max(1, route.distanceM),
+            }
+          : null,
+    };
+  }
+
+  /** A null route is a failure. It takes effect on the next update. */
+  receive(id: number, route: Route | null): void {
+    if (!this.reply || id >= this.reply.id) {
+      this.reply = {id, route};
+    }
+  }
+
+  /** Returns a request for a route when one is needed. */
+  update(car: CarState): OpenRequest | null {
+    if (this.state === 'arrived') {
+      return null;
+    }
+    const elapsedS = Math.max(0, car.at - (this.previousAt ?? car.at)) / 1000;
+    this.previousAt = car.at;
+    this.stoodS = car.moving ? 0 : this.stoodS + elapsedS;
+    this.takeReply(car);
+    const {progress, itinerary} = this;
+    progress?.update(car, this.state === 'joining' || this.requests.failed);
+    if (this.hasArrived(car)) {
+      this.state = 'arrived';
+      return null;
+    }
+    if (!progress || !itinerary) {
+      return car.trusted ? this.requests.ask(car) : null;
+    }
+    if (progress.onRoute) {
+      this.keepCourse(progress);
+      this.next = itinerary.update(progress, car);
+      return null;
+    }
+    const lost =
+      this.state === 'rerouting' ||
+      (this.state === 'joining' && !progress.against
+        ? this.cannotJoin(car, progress)
+        : this.hasStrayed(car, progress, elapsedS));
+    const request = lost && car.trusted ? this.requests.ask(car) : null;
+    if (request) {
+      this.state = 'rerouting';
+    }
+    return request;
+  }
+
+  private follow(route: Route, progress: Progress): void {
+    this.itinerary = new Itinerary(route);
+    this.progress = progress;
+    this.state = 'joining';
+    this.next = null;
+    this.strayed = null;
+    this.nearestM = Infinity;
+  }
+
+  private takeReply(car: CarState): void {
+    if (!this.reply) {
+      return;
+    }
+    const {id, route} = this.reply;
+    this.reply = null;
+    if (!route?.polyline.length) {
+      return this.requests.fail(id, car.at);
+    }
+    const request = this.requests.answer(id, car.at);
+    if (!request) {
+      return;
+    }
+    const asked = request.car.position;
+    const aheadM = distanceM(asked, request.from);
+    const continues =
+      aheadM > 0 &&
+      distanceM(wgs84(...route.polyline[0]), request.from) <= LEAD_IN_FIT_M;
+    const drivenM = car.odometerM - request.car.odometerM;
+    const progress = new Progress(
+      route.polyline,
+      continues ? asked : null,
+      drivenM + OFF_ROUTE_M,
+    );
+    progress.update(car, false);
+    if (!progress.onRoute && drivenM > aheadM + OFF_ROUTE_M) {
+      return this.requests.hurry();
+    }
+    this.follow(route, progress);
+  }
+
+  private hasArrived(car: CarState): boolean {
+    const {progress} = this;
+    const end = this.itinerary?.route.polyline.at(-1);
+    return (
+      (!!progress && !!end && reachedEnd(car, progress, wgs84(...end))) ||
+      parkedAtPin(car, this.stoodS, progress, this.pin)
+    );
+  }
+
+  private keepCourse({alongM}: Progress): void {
+    if (this.state !== 'navigating') {
+      this.joinedAtM = alongM;
+    }
+    if (this.state === 'rerouting' || alongM - this.joinedAtM > SETTLED_M) {
+      this.requests.settle();
+    }
+    this.state = 'navigating';
+    this.strayed = null;
+  }
+
+  private cannotJoin(car: CarState, {offM}: Progress): boolean {
+    this.nearestM = Math.min(this.nearestM, offM);
+    return (
+      (!this.requests.asked && offM > STALE_ROUTE_M) ||
+      (car.moving && offM > this.nearestM + DRAWN_AWAY_M)
+    );
+  }
+
+  private hasStrayed(
+    car: CarState,
+    progress: Progress,
+    elapsedS: number,
+  ): boolean {
+    if (!car.trusted || !car.moving) {
+      return false;
+    }
+    // The fix itself must agree, in case the car was matched to the wrong road.
+    const away =
+      progress.offM > OFF_ROUTE_M &&
+      progress.offsetOf(car.measured) > OFF_ROUTE_M / 2;
+    if (!away && !progress.against) {
+      this.strayed = null;
+      return false;
+    }
+    if (!this.strayed) {
+      this.strayed = {seconds: 0, odometerM: car.odometerM};
+      return false;
+    }
+    this.strayed.seconds += elapsedS;
+    return (
+      this.strayed.seconds >= OFF_ROUTE_S &&
+      (away || car.odometerM - this.strayed.odometerM >= AGAINST_M) &&
+      distanceM(car.position, this.pin) > PARKING_M
+    );
+  }
+}

@@ -1,0 +1,59 @@
+import {type DrivingSide, regionAt} from '@/engine/geo/region';
+import type {Step} from '@/models/Route';
+
+import type {RouteLine} from './RouteLine';
+
+type Placed = 'instruction' | 'distanceM' | 'lat' | 'lon' | 'drivingSide';
+
+/** A manoeuvre before it has its place among the others. */
+export type Draft = Pick<Step, 'maneuver' | 'atM' | 'turnDeg'> &
+  Partial<Omit<Step, Placed>>;
+
+export const drivingSideAt = (line: RouteLine, atM: number): DrivingSide =>
+  regionAt(line.pointAt(atM))?.drivingSide ?? 'right';
+
+function instructionOf({
+  maneuver,
+  street,
+  ref,
+  toward,
+  roundaboutExit,
+}: Draft): string {
+  const road = street?.name ?? ref;
+  return [
+    maneuver[0].toUpperCase() +
+      maneuver.slice(1).replace('-', ' ').replace(/^turn/, '-turn'),
+    roundaboutExit && `exit ${roundaboutExit}`,
+    road && `onto ${road}`,
+    toward && `toward ${toward}`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** `distanceM` is left to `linkSteps`. */
+export function stepOf(draft: Draft, line: RouteLine): Step {
+  const {lat, lon} = line.pointAt(draft.atM);
+  return {
+    instruction: instructionOf(draft),
+    distanceM: 0,
+    lat,
+    lon,
+    lanes: null,
+    endM: draft.atM,
+    drivingSide: drivingSideAt(line, draft.atM),
+    street: null,
+    ref: null,
+    toward: null,
+    exitNumber: null,
+    roundaboutExit: null,
+    ...draft,
+  };
+}
+
+/** Gives each step its distance to the next. */
+export const linkSteps = (steps: Step[]): Step[] =>
+  steps.map((step, i) => {
+    const distanceM = (steps[i + 1] ?? step).atM - step.atM;
+    return distanceM === step.distanceM ? step : {...step, distanceM};
+  });

@@ -1,0 +1,38 @@
+import type {Maneuver, Side, Step} from '@/models/Route';
+
+/** A manoeuvre that turns by less than each of these is straight, slight, plain or sharp. */
+export const STRAIGHT_DEG = 20;
+export const SLIGHT_DEG = 45;
+export const PLAIN_DEG = 135;
+export const SHARP_DEG = 168;
+
+/** A second manoeuvre within this is announced with the first; further at motorway speed. */
+const CLOSE_M = 130;
+const FAST_CLOSE_M = 300;
+
+export const sideOfTurn = (turnDeg: number): Side =>
+  turnDeg < 0 ? 'left' : 'right';
+
+export const opposite = (side: Side): Side =>
+  side === 'left' ? 'right' : 'left';
+
+export const sideOf = (maneuver: Maneuver): Side | null =>
+  maneuver.endsWith('left')
+    ? 'left'
+    : maneuver.endsWith('right')
+      ? 'right'
+      : null;
+
+export function maneuverOfTurn(turnDeg: number): Maneuver {
+  const size = Math.abs(turnDeg);
+  if (size < STRAIGHT_DEG) {
+    return 'straight';
+  }
+  const kind =
+    size < SLIGHT_DEG ? 'slight' : size < PLAIN_DEG ? 'turn' : 'sharp';
+  return `${kind}-${sideOfTurn(turnDeg)}`;
+}
+
+export const isFollowedClosely = (step: Step, following: Step): boolean =>
+  following.atM - step.endM <=
+  (/^(exit|keep|ramp|merge)/.test(step.maneuver) ? FAST_CLOSE_M : CLOSE_M);

@@ -1,0 +1,28 @@
+import type {Tags} from '@/engine/roads/cell';
+import type {Names} from '@/models/Route';
+
+const LANGUAGE_TAGS = [
+  'en',
+  'zh',
+  'zh-Hans',
+  'zh-Hant',
+  'ja',
+  'ko',
+  'de',
+  'fr',
+  'es',
+  'pt',
+];
+
+/** A road's or place's name with its translations into the app's languages. */
+export function namesOf(tags: Tags): Names | null {
+  const translations: Record<string, string> = {};
+  for (const language of LANGUAGE_TAGS) {
+    const translation = tags[`name:${language}`]?.trim();
+    if (translation) {
+      translations[language] = translation;
+    }
+  }
+  const name = tags.name?.trim() || Object.values(translations)[0];
+  return name ? {name, ...translations} : null;
+}
