@@ -45,7 +45,11 @@ export const SCREENS: {[Name in keyof ScreenParams]: ScreenEntry<Name>} = {
   SharedPlace: {load: () => SharedPlaceScreen},
   Places: {load: () => PlacesScreen, path: 'places'},
   PlaceEdit: {load: () => PlaceEditScreen},
-  Calibration: {load: () => CalibrationScreen, path: 'calibration'},
+  Calibration: {
+    load: () => CalibrationScreen,
+    path: 'calibration',
+    options: {autoHideHomeIndicator: true},
+  },
   FilmGuide: {load: () => FilmGuideScreen, path: 'film-guide'},
   CarProfiles: {load: () => CarProfilesScreen, path: 'cars'},
   ObdPair: {load: () => ObdPairScreen, path: 'obd'},
