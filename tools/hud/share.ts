@@ -1,8 +1,13 @@
-import {InputError, type MapOptions} from './input';
+import {z} from 'zod';
 
-export async function share(
-  _input: string,
-  _options: MapOptions,
-): Promise<void> {
-  throw new InputError('share is not built yet');
+import {parseShare} from '@/engine/shares/parseShare';
+
+import {idSchema, parseLines, printLine, readInput} from './input';
+
+const shareSchema = z.object({id: idSchema, text: z.string()});
+
+export async function share(input: string): Promise<void> {
+  for (const {id, text} of parseLines(readInput(input), shareSchema)) {
+    printLine({id, ...parseShare(text)});
+  }
 }

@@ -1,7 +1,23 @@
+import {fetch} from 'expo/fetch';
+
+import {settingsAtom} from '@/atoms/settings';
 import type {Services} from '@/services/Services';
 
 import type {ShortLinks} from './ShortLinks';
+import {followLinks} from './followLinks';
 
-export function createShortLinks(_services: Services): ShortLinks {
-  throw new Error('shortLinks is not built yet');
-}
+export const createShortLinks = (services: Services): ShortLinks =>
+  followLinks({
+    isOnline: () => services.network.isOnline(),
+    appleDatum: () => services.store.get(settingsAtom).appleMainlandDatum,
+    // React Native's own fetch follows a redirect to any host, whatever it is
+    // told. A browser hides the address, so there a link falls back to its name.
+    async askRedirect(url, signal) {
+      const reply = await fetch(url, {
+        redirect: 'manual',
+        credentials: 'omit',
+        signal,
+      });
+      return reply.headers.get('location');
+    },
+  });

@@ -1,0 +1,94 @@
+import {fold, hasHan, isUnspaced} from './fold';
+import {FILLERS, GENERIC, otherSpellings} from './vocabulary';
+
+const MIN_QUERY_CHARS = 2;
+
+/** Longer text names no place, and finds nothing. */
+export const MAX_QUERY_CHARS = 300;
+
+/** Two characters, or one Han character. */
+export const isLongEnough = (text: string): boolean =>
+  hasHan(text) || Array.from(text.trim()).length >= MIN_QUERY_CHARS;
+
+export interface Word {
+  /** As typed; then with "ue" read as "ü", if that differs. */
+  stems: string[];
+  /** Whole words that it may stand for, each between spaces. */
+  wholes: string[];
+  unspaced: boolean;
+  filler: boolean;
+  generic: boolean;
+}
+
+/** One way to read the query as a street and a house number. */
+export interface AddressReading {
+  street: Word[];
+  /** Without spaces: `12a`. */
+  house: string;
+}
+
+export interface Query {
+  words: Word[];
+  addresses: AddressReading[];
+  /** The letters run together, when they could be pinyin. */
+  pinyin: string | null;
+}
+
+function wordOf(text: string): Word {
+  const stems = [...new Set([text, text.replace(/([aou])e/g, '$1')])];
+  const writtenOut = text.endsWith('str') ? [`${text}asse`] : [];
+  return {
+    stems,
+    wholes: [...stems, ...writtenOut, ...otherSpellings(text)].map(
+      whole => ` ${whole} `,
+    ),
+    unspaced: isUnspaced(text),
+    filler: FILLERS.has(text),
+    generic: GENERIC.has(text),
+  };
+}
+
+const HOUSE_NUMBER = /^\d{1,6}[a-z]?$/;
+const HOUSE_SUFFIX = /^(\d{1,6}|[a-z]|bis|ter)$/;
+const NUMBER_SIGN = /^(no|nr|n|numero)$/;
+const MAX_ADDRESS_READINGS = 6;
+
+function addressReadings(texts: string[], words: Word[]): AddressReading[] {
+  const readings: AddressReading[] = [];
+  const read = (from: number, to: number, house: string): void => {
+    const street = words.filter((_, at) => at < from || at >= to);
+    if (street.length) {
+      readings.push({street, house});
+    }
+  };
+  texts.forEach((text, at) => {
+    if (HOUSE_NUMBER.test(text)) {
+      const next = texts[at + 1] ?? '';
+      const from = NUMBER_SIGN.test(texts[at - 1] ?? '') ? at - 1 : at;
+      read(from, next === '号' ? at + 2 : at + 1, text);
+      if (HOUSE_SUFFIX.test(next)) {
+        read(from, at + 2, text + next);
+      }
+    }
+  });
+  return readings.slice(0, MAX_ADDRESS_READINGS);
+}
+
+/** Taiwan's signs number a road's sections in Han numerals; people type digits. */
+const withHanSections = (folded: string): string =>
+  folded.replace(
+    / ([1-9]) 段/g,
+    (_, digit: string) => `${'一二三四五六七八九'[Number(digit) - 1]}段`,
+  );
+
+export function parseQuery(text: string): Query {
+  const folded =
+    text.length > MAX_QUERY_CHARS ? '' : withHanSections(fold(text));
+  const texts = folded ? folded.split(' ') : [];
+  const words = texts.map(wordOf);
+  return {
+    words,
+    addresses: addressReadings(texts, words),
+    pinyin: /^[a-z0-9 ]*[a-z][a-z0-9 ]*$/.test(folded) ? texts.join('') : null,
+  };
+}

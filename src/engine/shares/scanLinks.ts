@@ -1,0 +1,82 @@
+import {parseLink} from './link';
+import {APP_SCHEMES, vendorOf} from './readLink';
+import {ge0} from './vendors/open';
+
+const SCHEME = `(?:https?://|(?:${APP_SCHEMES.join('|')})://|(?:geo|google\\.navigation):)`;
+/** Messengers drop the scheme of a link that they show. */
+const BARE_HOST = '(?:[a-z\\d-]{1,30}\\.){1,4}[a-z]{2,5}/';
+const LINK = new RegExp(
+  `(^|[^a-z./@-])(?:(${SCHEME})|${BARE_HOST})[^\\s<>"“”]+`,
+  'i',
+);
+
+const CJK = /[\u2e80-\ud7ff\uff00-\uffef]/;
+const CJK_PUNCTUATION =
+  /[\u3000-\u3003\u3008-\u3011\uff01\uff0c\uff1a\uff1b\uff1f]/;
+/** A name in raw characters, as in `name=广州塔&…`, or `/place/天坛/@…`. */
+const RAW_NAME_START = /[=/,:]$|%2C$/i;
+
+const count = (text: string, character: string): number =>
+  text.split(character).length - 1;
+
+function withoutClosingPunctuation(url: string): string {
+  let end = url.length;
+  let unopened = count(url, ')') - count(url, '(');
+  while (
+    /[.,;:!?'\]}»…]/.test(url[end - 1]) ||
+    (url[end - 1] === ')' && unopened-- > 0)
+  ) {
+    end--;
+  }
+  return url.slice(0, end);
+}
+
+/** Chinese text touches a link on both sides, yet some links hold a raw name. */
+function withoutTextAfter(found: string): string {
+  const [url] = found.split(CJK_PUNCTUATION);
+  const link = parseLink(url);
+  if (link && vendorOf(link) === ge0) {
+    return url;
+  }
+  let end = 0;
+  for (const part of url.split(/([\u2e80-\ud7ff\uff00-\uffef][^&/?#,;|]*)/)) {
+    const before = url.slice(Math.max(0, end - 3), end);
+    const isName =
+      RAW_NAME_START.test(before) &&
+      (!before.endsWith('/') || url[end + part.length] === '/');
+    if (CJK.test(part) && !isName) {
+      break;
+    }
+    end += part.length;
+  }
+  return url.slice(0, end);
+}
+
+const MAX_LINKS = 8;
+
+/** The links in a message, and the stretches of text before, between and after them. */
+export function scanLinks(text: string): {urls: string[]; prose: string[]} {
+  const urls: string[] = [];
+  const prose: string[] = [''];
+  let rest = text;
+  for (let turn = 0; turn < MAX_LINKS; turn++) {
+    const found = LINK.exec(rest);
+    if (!found) {
+      break;
+    }
+    const [whole, lead, scheme] = found;
+    const start = found.index + lead.length;
+    const prefix = scheme ? '' : 'https://';
+    // Apps leave the spaces in a `geo:` link's label or address unescaped.
+    const raw = /^geo:\S*[(=]/i.test(whole.slice(lead.length))
+      ? rest.slice(start).split(/\n|\shttps?:/)[0]
+      : withoutTextAfter(prefix + whole.slice(lead.length));
+    const url = withoutClosingPunctuation(raw.trim());
+    urls.push(url);
+    prose[prose.length - 1] += rest.slice(0, start);
+    prose.push('');
+    rest = rest.slice(start + url.length - prefix.length);
+  }
+  prose[prose.length - 1] += LINK.test(rest) ? '' : rest;
+  return {urls, prose};
+}
