@@ -46,6 +46,8 @@ export const NodeFlag = {
   endsOnly: 8,
   toll: 16,
   miniRoundabout: 32,
+  /** Not a node of the map: the point where a road crosses a line of the roads grid. */
+  border: 64,
 } as const;
 
 /** A turn restriction, by OpenStreetMap ids. */
@@ -68,6 +70,7 @@ export interface Camera {
 
 export interface CellHeader<L extends string> {
   layer: L;
+  /** On the grid of the cell's own datum. */
   key: string;
   /** Which server, imported area or bundle it came from, and that source's datum. */
   sourceId: string;
@@ -76,8 +79,9 @@ export interface CellHeader<L extends string> {
 }
 
 /**
- * Roads cut into edges at junctions, barriers, way ends and cell borders. An
- * edge lies in exactly one cell of its layer and runs in its way's node order.
+ * Roads cut into edges at junctions, barriers, way ends and the lines of the
+ * roads grid (in `major` too, so that the two layers join there). An edge lies
+ * wholly in one cell of its layer and runs in its way's node order.
  */
 export interface RoadCell extends CellHeader<'roads' | 'major'> {
   nodeId: Float64Array;
@@ -129,3 +133,11 @@ export interface CellOf {
 }
 
 export type Layer = keyof CellOf;
+
+export const LAYERS: readonly Layer[] = [
+  'roads',
+  'major',
+  'places',
+  'towns',
+  'buildings',
+];

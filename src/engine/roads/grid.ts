@@ -1,7 +1,7 @@
 import type {Wgs84} from '@/engine/geo/coordinate';
 import {METRES_PER_DEGREE, RADIANS, clamp} from '@/engine/geo/measure';
 
-import type {Layer} from './cell';
+import {type Layer, UNITS_PER_DEGREE} from './cell';
 
 /** Cells to a degree, along each axis. */
 export const CELLS_PER_DEGREE: Record<Layer, number> = {
@@ -20,7 +20,7 @@ export interface Box {
 }
 
 /** Columns wrap at the 180th meridian. */
-function keyOf(layer: Layer, row: number, column: number): string {
+export function keyOf(layer: Layer, row: number, column: number): string {
   const half = 180 * CELLS_PER_DEGREE[layer];
   return `${row}_${((column + 3 * half) % (2 * half)) - half}`;
 }
@@ -30,9 +30,18 @@ export function keyAt(layer: Layer, lat: number, lon: number): string {
   return keyOf(layer, Math.floor(lat * per), Math.floor(lon * per));
 }
 
+/** A cell's side, in the units that cells hold coordinates in. */
+export const cellUnits = (layer: Layer): number =>
+  UNITS_PER_DEGREE / CELLS_PER_DEGREE[layer];
+
+export function rowAndColumn(key: string): [row: number, column: number] {
+  const [row, column] = key.split('_');
+  return [Number(row), Number(column)];
+}
+
 export function boxOfKey(layer: Layer, key: string): Box {
   const per = CELLS_PER_DEGREE[layer];
-  const [row, column] = key.split('_').map(Number);
+  const [row, column] = rowAndColumn(key);
   return {
     south: row / per,
     west: column / per,

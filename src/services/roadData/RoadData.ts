@@ -6,6 +6,7 @@ import type {Unsubscribe} from '@/services/Unsubscribe';
 export type Need = 'car' | 'asked' | 'ahead' | 'scenery';
 
 export interface Loaded<L extends Layer> {
+  /** Not one for each key: empty cells may be left out, and a GCJ-02 source gives those that overlap. */
   cells: CellOf[L][];
   /** Keys that no source covers yet. A cell known to be empty is not missing. */
   missing: string[];

@@ -1,0 +1,75 @@
+import type {Line, Point} from '../osm';
+
+/** The middle of the known points' bounding box, as Overpass gives it. */
+export function centreOf(lines: Line[]): Point | null {
+  let south = Infinity;
+  let west = Infinity;
+  let north = -Infinity;
+  let east = -Infinity;
+  for (const {lat, lon} of lines) {
+    for (let i = 0; i < lat.length; i++) {
+      south = lat[i] < south ? lat[i] : south;
+      north = lat[i] > north ? lat[i] : north;
+      west = lon[i] < west ? lon[i] : west;
+      east = lon[i] > east ? lon[i] : east;
+    }
+  }
+  return south > north
+    ? null
+    : {
+        lat: Math.round((south + north) / 2),
+        lon: Math.round((west + east) / 2),
+      };
+}
+
+/** A point on the line itself, near its middle. */
+export function middleOf({lat, lon}: Line): Point | null {
+  const [before, after] = [(lat.length - 1) >> 1, lat.length >> 1];
+  const middle = {
+    lat: Math.round((lat[before] + lat[after]) / 2),
+    lon: Math.round((lon[before] + lon[after]) / 2),
+  };
+  if (!Number.isNaN(middle.lat)) {
+    return middle;
+  }
+  const known = lat.findIndex(value => !Number.isNaN(value));
+  return known < 0 ? null : {lat: lat[known], lon: lon[known]};
+}
+
+const meets = (a: Line, i: number, b: Line, j: number): boolean =>
+  a.lat[i] === b.lat[j] && a.lon[i] === b.lon[j];
+
+const isClosed = (line: Line): boolean =>
+  meets(line, 0, line, line.lat.length - 1);
+
+export const isRing = (line: Line): boolean =>
+  line.lat.length > 3 && isClosed(line) && !line.lat.includes(NaN);
+
+/** Joins the ways of a multipolygon end to end, and keeps what closes. */
+export function ringsOf(lines: Line[]): Line[] {
+  const left = [...lines];
+  const rings: Line[] = [];
+  for (let line = left.pop(); line; line = left.pop()) {
+    const open = line;
+    const last = open.lat.length - 1;
+    const index = isClosed(open)
+      ? -1
+      : left.findIndex(
+          other =>
+            meets(open, last, other, 0) ||
+            meets(open, last, other, other.lat.length - 1),
+        );
+    if (index >= 0) {
+      const [next] = left.splice(index, 1);
+      const onward = (values: number[]): number[] =>
+        (meets(open, last, next, 0) ? values : [...values].reverse()).slice(1);
+      left.push({
+        lat: open.lat.concat(onward(next.lat)),
+        lon: open.lon.concat(onward(next.lon)),
+      });
+    } else if (isRing(open)) {
+      rings.push(open);
+    }
+  }
+  return rings;
+}

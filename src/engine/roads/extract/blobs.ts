@@ -1,0 +1,150 @@
+import {Unzlib} from 'fflate';
+import {PbfReader} from 'pbf';
+
+import type {Job} from '@/engine/jobs/job';
+
+import {ExtractError} from './ExtractError';
+
+/** The format's own limits. */
+const MAX_HEADER_BYTES = 64 * 1024;
+const MAX_BLOB_BYTES = 32 * 1024 * 1024;
+const INFLATE_STEP_BYTES = 16 * 1024;
+const ADLER_MODULUS = 65521;
+/** The most bytes whose Adler sums stay small integers. */
+const ADLER_RUN = 2048;
+
+/** How XML, zip, gzip and bzip2 files begin. */
+const OTHER_MAP_FORMATS = /^\W*<(\?xml|osm)|^PK|^.\x8b|^BZh/;
+
+export interface ByteSource {
+  size: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+}
+
+export const bytesSource = (bytes: Uint8Array): ByteSource => ({
+  size: bytes.length,
+  read: async (offset, length) => bytes.subarray(offset, offset + length),
+});
+
+export interface BlobRange {
+  type: string;
+  offset: number;
+  length: number;
+}
+
+function parseHeader(bytes: Uint8Array): {type: string; length: number} {
+  const pbf = new PbfReader(bytes);
+  const header = {type: '', length: 0};
+  try {
+    for (let field; (field = pbf.nextField());) {
+      if (field === 1) {
+        header.type = pbf.readString();
+      } else if (field === 3) {
+        header.length = pbf.readVarint();
+      }
+    }
+  } catch {
+    header.length = 0;
+  }
+  return header;
+}
+
+async function blobAt(file: ByteSource, start: number): Promise<BlobRange> {
+  const take = async (offset: number, length: number): Promise<Uint8Array> => {
+    if (offset + length > file.size) {
+      throw new ExtractError('cutShort');
+    }
+    return file.read(offset, length);
+  };
+  const [a, b, c, d] = await take(start, 4);
+  const headerLength = ((a << 24) | (b << 16) | (c << 8) | d) >>> 0;
+  if (headerLength > MAX_HEADER_BYTES) {
+    throw new ExtractError('damaged');
+  }
+  const {type, length} = parseHeader(await take(start + 4, headerLength));
+  const offset = start + 4 + headerLength;
+  if (!(length > 0 && length <= MAX_BLOB_BYTES)) {
+    throw new ExtractError('damaged');
+  }
+  if (offset + length > file.size) {
+    throw new ExtractError('cutShort');
+  }
+  return {type, offset, length};
+}
+
+/** Walks the file's block headers, so that a wrong or short file is refused before any work. */
+export async function listBlobs(file: ByteSource): Promise<BlobRange[]> {
+  const opening = String.fromCharCode(
+    ...(await file.read(0, Math.min(file.size, 32))),
+  );
+  if (!opening.includes('OSMHeader')) {
+    throw new ExtractError(
+      OTHER_MAP_FORMATS.test(opening) ? 'unsupported' : 'notAnExtract',
+    );
+  }
+  const blobs: BlobRange[] = [];
+  for (let start = 0; start < file.size;) {
+    const blob = await blobAt(file, start);
+    blobs.push(blob);
+    start = blob.offset + blob.length;
+  }
+  return blobs;
+}
+
+/** The inflater does not check zlib's sum, and a flipped bit would move or rename roads. */
+function* adler32(bytes: Uint8Array): Job<number> {
+  let [low, high] = [1, 0];
+  for (let i = 0; i < bytes.length;) {
+    for (const end = Math.min(i + ADLER_RUN, bytes.length); i < end; i++) {
+      high += low += bytes[i];
+    }
+    low %= ADLER_MODULUS;
+    high %= ADLER_MODULUS;
+    if (i % (32 * ADLER_RUN) === 0) {
+      yield;
+    }
+  }
+  return high * 0x10000 + low;
+}
+
+function* inflate(packed: Uint8Array, size: number): Job<Uint8Array> {
+  const bytes = new Uint8Array(size);
+  let filled = 0;
+  const stream = new Unzlib(chunk => {
+    bytes.set(chunk, filled);
+    filled += chunk.length;
+  });
+  for (let at = 0; at < packed.length; at += INFLATE_STEP_BYTES) {
+    const end = at + INFLATE_STEP_BYTES;
+    stream.push(packed.subarray(at, end), end >= packed.length);
+    yield;
+  }
+  const sum = new DataView(packed.buffer).getUint32(
+    packed.byteOffset + packed.length - 4,
+  );
+  if (filled !== size || sum !== (yield* adler32(bytes))) {
+    throw new ExtractError('damaged');
+  }
+  return bytes;
+}
+
+export function* openBlob(blob: Uint8Array): Job<Uint8Array> {
+  const pbf = new PbfReader(blob);
+  let size = 0;
+  let packed: Uint8Array | undefined;
+  for (let field; (field = pbf.nextField());) {
+    if (field === 1) {
+      return pbf.readBytes();
+    } else if (field === 2) {
+      size = pbf.readVarint();
+    } else if (field === 3) {
+      packed = pbf.readBytes();
+    } else if (field <= 7) {
+      throw new ExtractError('unsupported');
+    }
+  }
+  if (!packed || size > MAX_BLOB_BYTES) {
+    throw new ExtractError('damaged');
+  }
+  return yield* inflate(packed, size);
+}

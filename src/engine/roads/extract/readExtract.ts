@@ -1,0 +1,149 @@
+import {PbfReader} from 'pbf';
+
+import type {Job} from '@/engine/jobs/job';
+
+import {MapEncoder} from '../encode/MapEncoder';
+import type {Box} from '../grid';
+import {Block, type ElementKind} from './Block';
+import {ExtractError} from './ExtractError';
+import {NodeStore} from './NodeStore';
+import {type BlobRange, type ByteSource, listBlobs, openBlob} from './blobs';
+
+/** Enough for London, New York or Shanghai, and within a phone's memory. */
+export const MAX_EXTRACT_BYTES = 150_000_000;
+
+const KNOWN_FEATURES = ['OsmSchema-V0.6', 'DenseNodes'];
+
+export interface ExtractHeader {
+  /** When the map was cut from OpenStreetMap, if the file says. */
+  mappedAt: number | null;
+  box: Box | null;
+}
+
+export interface Extract extends ExtractHeader {
+  encoder: MapEncoder;
+}
+
+export interface ReadingHost {
+  run<Result>(job: Job<Result>): Promise<Result>;
+  /** From 0 to 1. */
+  onProgress(share: number): void;
+}
+
+function* readHeader(blob: Uint8Array): Job<ExtractHeader> {
+  const pbf = new PbfReader(yield* openBlob(blob));
+  const header: ExtractHeader = {mappedAt: null, box: null};
+  for (let field; (field = pbf.nextField());) {
+    if (field === 1) {
+      const [, west, east, north, south] = pbf.readMessage<number[]>(
+        (side, sides) => {
+          if (side <= 4) {
+            sides[side] = pbf.readSVarint() / 1e9;
+          }
+        },
+        [],
+      );
+      header.box = south < north ? {south, west, north, east} : null;
+    } else if (field === 4 && !KNOWN_FEATURES.includes(pbf.readString())) {
+      throw new ExtractError('unsupported');
+    } else if (field === 32) {
+      header.mappedAt = pbf.readVarint() * 1000 || null;
+    }
+  }
+  return header;
+}
+
+/** Whatever a parser trips over is damage to the file. */
+function* parsing<Result>(job: Job<Result>): Job<Result> {
+  try {
+    return yield* job;
+  } catch (error) {
+    throw error instanceof ExtractError ? error : new ExtractError('damaged');
+  }
+}
+
+/** One attempt at reading the blocks: relations first, then nodes, then ways. */
+class Reading {
+  readonly encoder = new MapEncoder();
+  private readonly nodes = new NodeStore();
+  private indexed = false;
+
+  /** Reads the wanted kinds, and returns every kind that the block holds. */
+  *read(blob: Uint8Array, wanted: ElementKind[]): Job<ElementKind[]> {
+    const block = yield* Block.open(yield* openBlob(blob));
+    for (const group of block.groups) {
+      if (wanted.includes(group.kind)) {
+        if (group.kind === 'ways' && !this.indexed) {
+          this.indexed = true;
+          yield* this.nodes.index();
+        }
+        yield* block.read(group, this.nodes, this.encoder);
+      }
+    }
+    return block.groups.map(group => group.kind);
+  }
+
+  *close(): Job<MapEncoder> {
+    yield* this.encoder.close(id => this.nodes.locate(id));
+    return this.encoder;
+  }
+}
+
+/** Reads an `.osm.pbf` file a block at a time. Rejects with an `ExtractError` that names the cause. */
+export async function readExtract(
+  file: ByteSource,
+  {run, onProgress}: ReadingHost,
+): Promise<Extract> {
+  if (file.size > MAX_EXTRACT_BYTES) {
+    throw new ExtractError('tooLarge');
+  }
+  const [first, ...rest] = await listBlobs(file);
+  const bytesOf = (blob: BlobRange): Promise<Uint8Array> =>
+    file.read(blob.offset, blob.length);
+  const header = await run(parsing(readHeader(await bytesOf(first))));
+  const blobs = rest.filter(blob => blob.type === 'OSMData');
+
+  /** Nearly every file has its nodes first and its relations last. Null if this one has not. */
+  async function readSorted(): Promise<Reading | null> {
+    const reading = new Reading();
+    const read = async (i: number, ...wanted: ElementKind[]) =>
+      run(parsing(reading.read(await bytesOf(blobs[i]), wanted)));
+    let last = blobs.length - 1;
+    while (
+      last >= 0 &&
+      (await read(last, 'relations')).every(kind => kind === 'relations')
+    ) {
+      last--;
+    }
+    let waysBegun = false;
+    for (let i = 0; i <= last; i++) {
+      for (const kind of await read(i, 'nodes', 'ways')) {
+        waysBegun ||= kind === 'ways';
+        if (kind === 'nodes' ? waysBegun : kind === 'relations' && i < last) {
+          return null;
+        }
+      }
+      onProgress((blobs[i].offset + blobs[i].length) / file.size);
+    }
+    return reading;
+  }
+
+  async function readInPasses(): Promise<Reading> {
+    const reading = new Reading();
+    const passes: ElementKind[][] = [['relations', 'nodes'], ['ways']];
+    for (const [pass, wanted] of passes.entries()) {
+      for (const blob of blobs) {
+        await run(parsing(reading.read(await bytesOf(blob), wanted)));
+        onProgress((pass + blob.offset / file.size) / passes.length);
+      }
+    }
+    return reading;
+  }
+
+  const reading = (await readSorted()) ?? (await readInPasses());
+  const encoder = await run(parsing(reading.close()));
+  if (encoder.keys('roads').length === 0) {
+    throw new ExtractError('noRoads');
+  }
+  return {...header, encoder};
+}

@@ -1,0 +1,76 @@
+import {PbfReader, PbfWriter} from 'pbf';
+
+import type {Tags} from '../cell';
+
+/**
+ * `text` holds each distinct string once. Entry `i` has the bytes of `tagPairs`
+ * from `tagStart[i]` up to `tagStart[i + 1]`: the offsets of its keys and values.
+ */
+interface TagTable<Starts> {
+  tagStart: Starts;
+  tagPairs: Uint8Array;
+  text: Uint8Array;
+}
+
+export class TagWriter {
+  private readonly starts = [0];
+  private readonly pairs = new PbfWriter();
+  private readonly text = new PbfWriter();
+  private readonly offsets = new Map<string, number>();
+
+  add(tags: Tags, keeps: (key: string) => boolean): void {
+    for (const key in tags) {
+      const value = tags[key];
+      if (value !== undefined && keeps(key)) {
+        this.write(key);
+        this.write(value);
+      }
+    }
+    this.starts.push(this.pairs.pos);
+  }
+
+  finish(): TagTable<number[]> {
+    return {
+      tagStart: this.starts,
+      tagPairs: this.pairs.finish(),
+      text: this.text.finish(),
+    };
+  }
+
+  private write(string: string): void {
+    let offset = this.offsets.get(string);
+    if (offset === undefined) {
+      this.offsets.set(string, (offset = this.text.pos));
+      this.text.writeString(string);
+    }
+    this.pairs.writeVarint(offset);
+  }
+}
+
+export function tagReader({
+  tagStart,
+  tagPairs,
+  text,
+}: TagTable<Uint32Array>): (entry: number) => Tags {
+  const pairs = new PbfReader(tagPairs);
+  const texts = new PbfReader(text);
+  const strings = new Map<number, string>();
+  const nextString = (): string => {
+    const offset = pairs.readVarint();
+    let string = strings.get(offset);
+    if (string === undefined) {
+      texts.pos = offset;
+      strings.set(offset, (string = texts.readString()));
+    }
+    return string;
+  };
+  return entry => {
+    const tags: Record<string, string> = {};
+    const end = tagStart[entry + 1];
+    for (pairs.pos = tagStart[entry]; pairs.pos < end;) {
+      const key = nextString();
+      tags[key] = nextString();
+    }
+    return tags;
+  };
+}

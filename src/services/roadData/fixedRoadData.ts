@@ -1,0 +1,39 @@
+import type {MapDatum} from '@/engine/geo/coordinate';
+import type {CellOf, Layer} from '@/engine/roads/cell';
+import {type CellBytes, cellName} from '@/engine/roads/encode/encodeAll';
+import {decodeCell} from '@/engine/roads/format/decodeCell';
+import {sourceKeys} from '@/engine/roads/sourceKeys';
+
+import type {Loaded, RoadData} from './RoadData';
+
+/** One map held in memory, with nothing beyond it: no cell is ever missing. */
+export function fixedRoadData(
+  bytes: CellBytes,
+  sourceId: string,
+  datum: MapDatum = 'wgs84',
+): RoadData {
+  const decoded = new Map<string, CellOf[Layer]>();
+
+  function cellAt<L extends Layer>(layer: L, key: string): CellOf[L][] {
+    const name = cellName(layer, key);
+    if (!bytes[name]) {
+      return [];
+    }
+    const cell =
+      decoded.get(name) ??
+      decodeCell({layer, key, sourceId, datum, fetchedAt: 0}, bytes[name]);
+    decoded.set(name, cell);
+    return [cell as CellOf[L]];
+  }
+
+  async function stored<L extends Layer>(
+    layer: L,
+    keys: string[],
+  ): Promise<Loaded<L>> {
+    const own = new Set(keys.flatMap(key => sourceKeys(layer, key, datum)));
+    const cells = [...own].flatMap(key => cellAt(layer, key));
+    return {cells, missing: [], failure: null};
+  }
+
+  return {stored, load: stored, onChange: () => () => {}};
+}

@@ -1,0 +1,57 @@
+import {readFileSync} from 'node:fs';
+
+import {finish} from '@/engine/jobs/job';
+import {type CellBytes, encodeAll} from '@/engine/roads/encode/encodeAll';
+import {
+  ExtractError,
+  type ExtractProblem,
+} from '@/engine/roads/extract/ExtractError';
+import {bytesSource} from '@/engine/roads/extract/blobs';
+import {
+  MAX_EXTRACT_BYTES,
+  readExtract,
+} from '@/engine/roads/extract/readExtract';
+import type {RoadData} from '@/services/roadData/RoadData';
+import {fixedRoadData} from '@/services/roadData/fixedRoadData';
+
+import {InputError, type MapOptions} from './input';
+
+const CAUSES: Record<ExtractProblem, string> = {
+  notAnExtract: 'is not an OpenStreetMap extract (.osm.pbf)',
+  unsupported:
+    'is zipped, in XML or holds history; convert it to a plain .osm.pbf file',
+  cutShort: 'is cut short; download it again',
+  damaged: 'is damaged; download it again',
+  tooLarge: `is larger than ${MAX_EXTRACT_BYTES / 1e6} MB`,
+  noRoads: 'holds no roads',
+};
+
+function readMapFile(path: string): Uint8Array {
+  try {
+    return readFileSync(path);
+  } catch (error) {
+    throw new InputError(`cannot read ${path}: ${(error as Error).message}`);
+  }
+}
+
+/** Every cell of an extract, by the app's own area import. */
+export async function importCells(path: string): Promise<CellBytes> {
+  try {
+    const {encoder} = await readExtract(bytesSource(readMapFile(path)), {
+      run: async job => finish(job),
+      onProgress() {},
+    });
+    return finish(encodeAll(encoder));
+  } catch (error) {
+    throw error instanceof ExtractError
+      ? new InputError(`${path} ${CAUSES[error.problem]}`)
+      : error;
+  }
+}
+
+/** Without a map there are no roads anywhere. It never makes a request. */
+export const openMap = async ({
+  map,
+  mapDatum,
+}: Pick<MapOptions, 'map' | 'mapDatum'>): Promise<RoadData> =>
+  fixedRoadData(map ? await importCells(map) : {}, 'area', mapDatum);
