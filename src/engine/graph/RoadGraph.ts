@@ -1,6 +1,6 @@
 import {type LatLon, coordinate} from '@/engine/geo/coordinate';
 import {convert} from '@/engine/geo/datum';
-import {bearingBetween, metresBetween} from '@/engine/geo/measure';
+import {RADIANS, bearingOf} from '@/engine/geo/measure';
 import {
   ROAD_CLASSES,
   type RoadCell,
@@ -11,6 +11,7 @@ import {
 
 import {NONE, type Topology} from './Topology';
 import {TurnRules} from './TurnRules';
+import {METRES_PER_UNIT} from './edgeIndex';
 
 /** An arc's end bearings look this far along it, past the kinks at a junction's mouth. */
 const BEARING_OVER_M = 12;
@@ -147,11 +148,19 @@ export class RoadGraph {
 
   /** The heading of a car that sets off along an arc. */
   startBearing(arc: number, overM = BEARING_OVER_M): number {
-    const points = this.rawShape(arc);
-    const ahead =
-      points.find(point => metresBetween(...points[0], ...point) >= overM) ??
-      points[points.length - 1];
-    return bearingBetween(...points[0], ...ahead);
+    const {edgeShape, lat, lon} = this.cellOf(arc);
+    const edge = this.edgeInCell(arc);
+    const step = arc & 1 ? -1 : 1;
+    const first = arc & 1 ? edgeShape[edge + 1] - 1 : edgeShape[edge];
+    const last = arc & 1 ? edgeShape[edge] : edgeShape[edge + 1] - 1;
+    const shrink = Math.cos((lat[first] / UNITS_PER_DEGREE) * RADIANS);
+    for (let p = first + step; ; p += step) {
+      const east = (lon[p] - lon[first]) * shrink * METRES_PER_UNIT;
+      const north = (lat[p] - lat[first]) * METRES_PER_UNIT;
+      if (p === last || east * east + north * north >= overM * overM) {
+        return bearingOf(east, north);
+      }
+    }
   }
 
   /** The heading of a car that reaches an arc's end. */

@@ -1,7 +1,10 @@
 import Flatbush from 'flatbush';
 
-import type {RoadCell} from '@/engine/roads/cell';
+import {METRES_PER_DEGREE} from '@/engine/geo/measure';
+import {type RoadCell, UNITS_PER_DEGREE} from '@/engine/roads/cell';
 import type {Box} from '@/engine/roads/grid';
+
+export const METRES_PER_UNIT = METRES_PER_DEGREE / UNITS_PER_DEGREE;
 
 // Kept by cell, so that rebuilding a graph costs nothing for the cells it had before.
 const bounds = new WeakMap<RoadCell, Box>();

@@ -1,18 +1,11 @@
 import type {Coordinate, Wgs84} from '@/engine/geo/coordinate';
 import {convert} from '@/engine/geo/datum';
-import {
-  METRES_PER_DEGREE,
-  RADIANS,
-  bearingOf,
-  clamp,
-} from '@/engine/geo/measure';
+import {RADIANS, bearingOf, clamp} from '@/engine/geo/measure';
 import {type RoadCell, UNITS_PER_DEGREE} from '@/engine/roads/cell';
 
 import type {RoadGraph} from './RoadGraph';
 import {NONE} from './Topology';
-import {edgesInBox} from './edgeIndex';
-
-const METRES_PER_UNIT = METRES_PER_DEGREE / UNITS_PER_DEGREE;
+import {METRES_PER_UNIT, edgesInBox} from './edgeIndex';
 
 /** The point of an edge that is nearest to a position. */
 export interface EdgeHit {

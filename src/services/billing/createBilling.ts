@@ -1,7 +1,11 @@
+import {entitlementAtom} from '@/atoms/entitlement';
 import type {Services} from '@/services/Services';
 
 import type {Billing} from './Billing';
+import {localBilling} from './localBilling';
 
-export function createBilling(_services: Services): Billing {
-  throw new Error('billing is not built yet');
+export function createBilling({store}: Pick<Services, 'store'>): Billing {
+  const billing = localBilling(store);
+  billing.onEntitlement(entitlement => store.set(entitlementAtom, entitlement));
+  return billing;
 }
