@@ -1,21 +1,87 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useAtomValue, useStore} from 'jotai';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Play from 'lucide-react-native/icons/play';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StatusBar, View, useColorScheme} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {profilesAtom} from '@/atoms/profiles';
+import {openPromptAtom} from '@/atoms/prompts';
 import {Button} from '@/components/Button';
-import {ListRow} from '@/components/ListRow';
-import {Page} from '@/components/Page';
+import {useLayFlat} from '@/hooks/useLayFlat';
+import {usePro} from '@/hooks/usePro';
 import {useStartDrive} from '@/hooks/useStartDrive';
-import type {ScreenProps} from '@/navigation/ScreenParams';
 
-export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
-  const start = useStartDrive();
+import {ResumeCard} from './components/ResumeCard';
+import {SetUpCard} from './components/SetUpCard';
+import {MenuSection} from './sections/MenuSection';
+import {PlacesSection} from './sections/PlacesSection';
+import {SearchSection} from './sections/SearchSection';
+import {useResumeOffer} from './useResumeOffer';
+
+const COLUMN = 'w-full max-w-[720px] self-center';
+
+export function HomeScreen(): ReactElement {
+  const {t} = useTranslation('home');
+  const {top, bottom, left, right} = useSafeAreaInsets();
+  const store = useStore();
+  const startDrive = useStartDrive();
+  const {isPro} = usePro();
+  const offer = useResumeOffer();
+  const isSetUp = useAtomValue(profilesAtom).length > 0;
+  const dark = useColorScheme() === 'dark';
+  const lightBar = useIsFocused() || dark;
+
+  // A phone that restarts on the dashboard picks its destination up untouched.
+  useLayFlat(() => {
+    if (!store.get(openPromptAtom)) {
+      void (offer && isPro ? offer.resume() : startDrive({kind: 'free'}));
+    }
+  });
+
+  const sides = {paddingLeft: left, paddingRight: right};
   return (
-    <Page title="Home">
-      <Button title="Free drive" onPress={() => start({kind: 'free'})} />
-      <Button title="Demo drive" onPress={() => start({kind: 'demo'})} />
-      <ListRow
-        title="Settings"
-        onPress={() => navigation.navigate('Settings')}
-      />
-    </Page>
+    <View className="flex-1 bg-surface">
+      {/* Home lies under every other screen, so it sets their status bar too. */}
+      <StatusBar barStyle={lightBar ? 'light-content' : 'dark-content'} />
+      <View className="bg-brand" style={{height: top}} />
+      <ScrollView
+        tabIndex={0}
+        bounces={false}
+        contentContainerStyle={{paddingBottom: bottom + 12}}>
+        <View className="bg-brand pb-5" style={sides}>
+          <View className={COLUMN}>
+            <SearchSection />
+          </View>
+        </View>
+        <View className="-mt-5 rounded-t-[20px] bg-surface" style={sides}>
+          <View className={COLUMN}>
+            <View className="gap-4 p-5">
+              {offer && <ResumeCard {...offer} />}
+              {!isSetUp && <SetUpCard />}
+              <PlacesSection />
+              <View className="flex-row flex-wrap gap-3">
+                <Button
+                  title={t('freeDrive')}
+                  icon={Gauge}
+                  className="min-w-[45%] grow"
+                  onPress={() => startDrive({kind: 'free'})}
+                />
+                <Button
+                  title={t('demoDrive')}
+                  icon={Play}
+                  look="secondary"
+                  className="min-w-[45%] grow"
+                  onPress={() => startDrive({kind: 'demo'})}
+                />
+              </View>
+            </View>
+            <MenuSection />
+          </View>
+        </View>
+      </ScrollView>
+    </View>
   );
 }
