@@ -1,5 +1,5 @@
 import type {LatLon} from '@/engine/geo/coordinate';
-import type {RoadGraph} from '@/engine/graph/RoadGraph';
+import type {RoadGraph} from '@/engine/graph';
 import type {CarState} from '@/engine/matching/CarState';
 import type {Destination} from '@/models/Place';
 import type {Route, RouteOptions} from '@/models/Route';
@@ -9,6 +9,7 @@ import type {GuidanceView} from './GuidanceView';
 import {Journey} from './Journey';
 import type {Alert, Phrase} from './Prompt';
 import {SpeechQueue} from './SpeechQueue';
+import {StepReviser} from './StepReviser';
 import {TurnPrompter} from './TurnPrompter';
 
 /** A driver who keeps ignoring the route is told of reroutes no oftener than this. */
@@ -27,7 +28,7 @@ export class Guidance {
   private journey: Journey | null = null;
   private readonly speech: SpeechQueue;
   private readonly turns: TurnPrompter;
-  private graph: RoadGraph | null = null;
+  private readonly reviser = new StepReviser();
   private requestCount = 0;
   private saidReroutingAt = -Infinity;
   private saidGoToRoute = false;
@@ -73,7 +74,7 @@ export class Guidance {
 
   /** The detailed roads around the car, from which the steps ahead are derived again. */
   setRoads(graph: RoadGraph | null): void {
-    this.graph = graph;
+    this.reviser.setRoads(graph);
   }
 
   routeFound(requestId: number, route: Route): void {
@@ -110,6 +111,9 @@ export class Guidance {
 
   private steer(journey: Journey, car: CarState): RouteAsk | null {
     const {state, itinerary} = journey;
+    if (itinerary && journey.progress && state !== 'arrived') {
+      this.reviser.update(itinerary, journey.progress.alongM);
+    }
     const request = journey.update(car);
     if (journey.itinerary !== itinerary) {
       this.turns.reset();

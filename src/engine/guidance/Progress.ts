@@ -1,13 +1,7 @@
 import type {LatLon, Wgs84} from '@/engine/geo/coordinate';
-import {
-  METRES_PER_DEGREE,
-  RADIANS,
-  bearingOf,
-  clamp,
-  wrapDeg,
-} from '@/engine/geo/measure';
 import type {CarState} from '@/engine/matching/CarState';
 import {RouteLine} from '@/engine/steps/RouteLine';
+import {type Foot, footOn} from '@/engine/steps/footOn';
 
 export const OFF_ROUTE_M = 50;
 /** Heading this far from the line's is driving against it. */
@@ -18,20 +12,10 @@ const LOOK_BEHIND_M = 60;
 const LOOK_AHEAD_M = 60;
 /** No fix searches more of the line than this, however long the route. */
 const MAX_SEARCH_M = 8000;
-/** A place that faces the other way counts as this much further off. */
-const REVERSED_COST_M = 45;
-/** And so does each metre between it and where the odometer puts the car. */
+/** Each metre from where the odometer puts the car counts as this much off the line. */
 const SURPRISE_COST = 0.15;
 /** A car this near the line keeps the search window tight. */
 const LOCKED_M = 25;
-
-/** Where a point lies against the line. */
-export interface Foot {
-  alongM: number;
-  offM: number;
-  /** Between the car's heading and the line's; 0 when the car has none. */
-  headingOffDeg: number;
-}
 
 /**
  * How far along its route the car is. Only a short window around the last
@@ -140,48 +124,14 @@ export class Progress {
     toM: number,
     expectedM: number,
   ): Foot {
-    const {points, alongM} = this.line;
-    const metresPerLon = METRES_PER_DEGREE * Math.cos(lat * RADIANS);
-    const surpriseCost = SURPRISE_COST / (1 + this.unsureM / LOOK_AHEAD_M);
-    const last = points.length - 1;
-    let best: Foot = {alongM: expectedM, offM: Infinity, headingOffDeg: 0};
-    let bestCost = Infinity;
-    let i = Math.max(0, Math.min(this.line.indexAt(fromM), last - 1));
-    do {
-      const next = Math.min(i + 1, last);
-      const x = wrapDeg(points[i][1] - lon) * metresPerLon;
-      const y = (points[i][0] - lat) * METRES_PER_DEGREE;
-      const dx = wrapDeg(points[next][1] - points[i][1]) * metresPerLon;
-      const dy = (points[next][0] - points[i][0]) * METRES_PER_DEGREE;
-      const spanM = alongM[next] - alongM[i];
-      if (spanM > 0 || this.line.lengthM === 0) {
-        const share =
-          spanM > 0
-            ? clamp(
-                -(x * dx + y * dy) / (dx * dx + dy * dy),
-                clamp((fromM - alongM[i]) / spanM, 0, 1),
-                clamp((toM - alongM[i]) / spanM, 0, 1),
-              )
-            : 0;
-        const offM = Math.hypot(x + share * dx, y + share * dy);
-        if (offM < bestCost) {
-          const footM = alongM[i] + share * spanM;
-          const headingOffDeg =
-            headingDeg === null || spanM === 0
-              ? 0
-              : Math.abs(wrapDeg(headingDeg - bearingOf(dx, dy)));
-          const cost =
-            offM +
-            (REVERSED_COST_M * (1 - Math.cos(headingOffDeg * RADIANS))) / 2 +
-            surpriseCost * Math.abs(footM - expectedM);
-          if (cost < bestCost) {
-            bestCost = cost;
-            best = {alongM: footM, offM, headingOffDeg};
-          }
-        }
-      }
-      i++;
-    } while (i < last && alongM[i] <= toM);
-    return best;
+    return footOn(this.line, {
+      lat,
+      lon,
+      headingDeg,
+      fromM,
+      toM,
+      expectedM,
+      surpriseCost: SURPRISE_COST / (1 + this.unsureM / LOOK_AHEAD_M),
+    });
   }
 }

@@ -2,6 +2,7 @@ import {type DrivingSide, regionAt} from '@/engine/geo/region';
 import type {Step} from '@/models/Route';
 
 import type {RouteLine} from './RouteLine';
+import {opposite, sideOfTurn} from './maneuver';
 
 type Placed = 'instruction' | 'distanceM' | 'lat' | 'lon' | 'drivingSide';
 
@@ -11,6 +12,19 @@ export type Draft = Pick<Step, 'maneuver' | 'atM' | 'turnDeg'> &
 
 export const drivingSideAt = (line: RouteLine, atM: number): DrivingSide =>
   regionAt(line.pointAt(atM))?.drivingSide ?? 'right';
+
+export function uTurn(line: RouteLine, atM: number, turnDeg: number): Draft {
+  // Turning on the spot has no side of its own: it is across the oncoming lane.
+  const side =
+    Math.abs(turnDeg) > 179
+      ? opposite(drivingSideAt(line, atM))
+      : sideOfTurn(turnDeg);
+  return {
+    maneuver: `uturn-${side}`,
+    atM,
+    turnDeg: side === 'left' ? -180 : 180,
+  };
+}
 
 function instructionOf({
   maneuver,

@@ -6,6 +6,10 @@ export const SLIGHT_DEG = 45;
 export const PLAIN_DEG = 135;
 export const SHARP_DEG = 168;
 
+/** Two turns to one side within this distance that add up to this angle are a U-turn. */
+export const MEDIAN_M = 40;
+export const U_TURN_DEG = 150;
+
 /** A second manoeuvre within this is announced with the first; further at motorway speed. */
 const CLOSE_M = 130;
 const FAST_CLOSE_M = 300;

@@ -2,15 +2,18 @@ import {bearingBetween, wrapDeg} from '@/engine/geo/measure';
 import type {Job} from '@/engine/jobs/job';
 
 import type {RouteLine} from './RouteLine';
-import {type Draft, drivingSideAt} from './draft';
-import {SHARP_DEG, maneuverOfTurn, opposite, sideOfTurn} from './maneuver';
+import {type Draft, drivingSideAt, uTurn} from './draft';
+import {
+  MEDIAN_M,
+  SHARP_DEG,
+  U_TURN_DEG,
+  maneuverOfTurn,
+  sideOfTurn,
+} from './maneuver';
 
 /** A corner turns this much between the chords either side of it; a bend is gentler. */
 const CORNER_DEG = 40;
 const CHORD_M = 15;
-/** Two corners to one side within this make a U-turn. */
-const MEDIAN_M = 35;
-const U_TURN_DEG = 150;
 /** A roundabout is a ring of short segments between two kinks the other way. */
 const RING_SEGMENT_M = 25;
 const RING_VERTICES = 3;
@@ -25,7 +28,7 @@ interface Vertex {
   turnDeg: number;
 }
 
-export const turnAt = (
+const turnAt = (
   line: RouteLine,
   atM: number,
   endM: number,
@@ -73,19 +76,6 @@ function ringExit(vertices: Vertex[], entry: number): number | null {
     sweptDeg += inwardDeg;
   }
   return null;
-}
-
-export function uTurn(line: RouteLine, atM: number, turnDeg: number): Draft {
-  // Turning on the spot has no side of its own: it is across the oncoming lane.
-  const side =
-    Math.abs(turnDeg) > 179 && Math.abs(turnDeg) <= 180
-      ? opposite(drivingSideAt(line, atM))
-      : sideOfTurn(turnDeg);
-  return {
-    maneuver: `uturn-${side}`,
-    atM,
-    turnDeg: side === 'left' ? -180 : 180,
-  };
 }
 
 function joinCorners(line: RouteLine, drafts: Draft[], corner: Draft): void {

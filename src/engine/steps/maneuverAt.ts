@@ -1,0 +1,101 @@
+import type {Maneuver, Side} from '@/models/Route';
+
+import {type Arm, type Junction, choicesAt} from './Junction';
+import {SLIGHT_DEG, STRAIGHT_DEG, maneuverOfTurn, sideOfTurn} from './maneuver';
+
+/** Arms that lead this far to either side are still ahead. */
+const AHEAD_DEG = 55;
+/** One road is plainly straighter than another by this much. */
+const STRAIGHTER_DEG = 20;
+/** A road that changes its name round a corner this sharp is a turn, side roads or none. */
+const CORNER_DEG = 60;
+
+/** The other roads ahead, nearest to the route's first. */
+export function rivalsAt(junction: Junction): Arm[] {
+  const apart = (arm: Arm): number => Math.abs(arm.turnDeg - junction.turnDeg);
+  return choicesAt(junction)
+    .filter(arm => Math.abs(arm.turnDeg) < AHEAD_DEG)
+    .sort((a, b) => apart(a) - apart(b));
+}
+
+export const sideAgainst = ({turnDeg}: Junction, rival: Arm): Side =>
+  sideOfTurn(turnDeg - rival.turnDeg);
+
+export function forkAmong(junction: Junction, rivals: Arm[]): Maneuver {
+  const side = sideAgainst(junction, rivals[0]);
+  return rivals.every(rival => sideAgainst(junction, rival) === side)
+    ? `keep-${side}`
+    : 'straight';
+}
+
+/** Whether a driver who is told nothing would take the route's road and not the rival. */
+function beats({from, to, turnDeg}: Junction, rival: Arm): boolean {
+  const straighterDeg = Math.abs(rival.turnDeg) - Math.abs(turnDeg);
+  const larger = rival.road.rank - to.rank;
+  const stays = to.continues(from);
+  const rivalStays = rival.road.continues(from);
+  if (rival.road.link && !to.link && !from.link) {
+    return straighterDeg > -STRAIGHTER_DEG || stays;
+  }
+  if (stays !== rivalStays) {
+    return stays
+      ? straighterDeg > (larger > 0 ? -STRAIGHTER_DEG : -STRAIGHTER_DEG / 4)
+      : straighterDeg > STRAIGHTER_DEG && larger >= 0;
+  }
+  return larger > 0
+    ? straighterDeg > -STRAIGHTER_DEG / 2
+    : straighterDeg > STRAIGHTER_DEG;
+}
+
+function maneuverAhead(junction: Junction): Maneuver | null {
+  const {from, to, turnDeg} = junction;
+  const rivals = rivalsAt(junction).filter(rival => !beats(junction, rival));
+  const size = Math.abs(turnDeg);
+  if (rivals.length) {
+    const side = sideAgainst(junction, rivals[0]);
+    const leans = sideOfTurn(turnDeg) === side;
+    if (
+      size >= STRAIGHT_DEG &&
+      leans &&
+      Math.abs(rivals[0].turnDeg) < size / 2
+    ) {
+      return `slight-${side}`;
+    }
+    return size < STRAIGHT_DEG / 2 &&
+      Math.abs(rivals[0].turnDeg) > 1.5 * STRAIGHT_DEG
+      ? 'straight'
+      : forkAmong(junction, rivals);
+  }
+  // The main road turns away, and the route goes on into a smaller one.
+  const leavesMainRoad =
+    !to.continues(from) &&
+    to.rank > from.rank &&
+    choicesAt(junction).some(
+      ({road}) => road.rank <= from.rank && road.continues(from),
+    );
+  return leavesMainRoad ? maneuverOfTurn(turnDeg) : null;
+}
+
+/** What to tell the driver at an ordinary junction. Null where the road simply goes on. */
+export function maneuverAt(junction: Junction): Maneuver | null {
+  const {from, to, turnDeg, arms} = junction;
+  const size = Math.abs(turnDeg);
+  if (size < SLIGHT_DEG) {
+    return maneuverAhead(junction);
+  }
+  const stays = to.continues(from);
+  const straighter = (arm: Arm): boolean =>
+    Math.abs(arm.turnDeg) < size + STRAIGHTER_DEG;
+  const tempting = arms.some(
+    arm =>
+      !arm.minor &&
+      (arm.open
+        ? !stays || straighter(arm)
+        : !stays || (size >= CORNER_DEG && straighter(arm))),
+  );
+  const renamed = !stays && to.named && size >= CORNER_DEG;
+  const pastYard =
+    size >= CORNER_DEG &&
+    arms.some(arm => arm.open && Math.abs(arm.turnDeg) < AHEAD_DEG && !stays);
+  return tempting || renamed || pastYard ? maneuverOfTurn(turnDeg) : null;
+}
