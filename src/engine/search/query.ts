@@ -18,6 +18,8 @@ export interface Word {
   unspaced: boolean;
   filler: boolean;
   generic: boolean;
+  /** It could be a house number, or the 号 after one. */
+  number: boolean;
 }
 
 /** One way to read the query as a street and a house number. */
@@ -28,11 +30,16 @@ export interface AddressReading {
 }
 
 export interface Query {
+  folded: string;
   words: Word[];
+  /** The most characters of a name that the words can cover. */
+  reach: number;
   addresses: AddressReading[];
   /** The letters run together, when they could be pinyin. */
   pinyin: string | null;
 }
+
+const HOUSE_NUMBER = /^\d{1,6}[a-z]?$/;
 
 function wordOf(text: string): Word {
   const stems = [...new Set([text, text.replace(/([aou])e/g, '$1')])];
@@ -45,10 +52,10 @@ function wordOf(text: string): Word {
     unspaced: isUnspaced(text),
     filler: FILLERS.has(text),
     generic: GENERIC.has(text),
+    number: HOUSE_NUMBER.test(text) || text === '号',
   };
 }
 
-const HOUSE_NUMBER = /^\d{1,6}[a-z]?$/;
 const HOUSE_SUFFIX = /^(\d{1,6}|[a-z]|bis|ter)$/;
 const NUMBER_SIGN = /^(no|nr|n|numero)$/;
 const MAX_ADDRESS_READINGS = 6;
@@ -81,13 +88,22 @@ const withHanSections = (folded: string): string =>
     (_, digit: string) => `${'一二三四五六七八九'[Number(digit) - 1]}段`,
   );
 
+/** A typo may have left a letter out. */
+const TYPO_REACH = 1;
+
 export function parseQuery(text: string): Query {
   const folded =
     text.length > MAX_QUERY_CHARS ? '' : withHanSections(fold(text));
   const texts = folded ? folded.split(' ') : [];
   const words = texts.map(wordOf);
   return {
+    folded,
     words,
+    reach: words.reduce(
+      (sum, {wholes}) =>
+        sum + Math.max(...wholes.map(({length}) => length)) - 1,
+      TYPO_REACH,
+    ),
     addresses: addressReadings(texts, words),
     pinyin: /^[a-z0-9 ]*[a-z][a-z0-9 ]*$/.test(folded) ? texts.join('') : null,
   };

@@ -57,3 +57,14 @@ export function decodePlusCode(code: string): LatLon | null {
   const {latitudeCenter, longitudeCenter} = codec.decode(code);
   return [latitudeCenter, longitudeCenter];
 }
+
+/** The place of a short code that lies nearest to a known position. */
+export function recoverPlusCode(
+  code: string,
+  [lat, lon]: LatLon,
+): LatLon | null {
+  const codec = new OpenLocationCode();
+  return codec.isShort(code)
+    ? decodePlusCode(codec.recoverNearest(code, lat, lon))
+    : null;
+}

@@ -7,4 +7,6 @@ export interface Obd {
     deviceId: string,
     listener: (sample: ObdSample | null) => void,
   ): Unsubscribe;
+  /** Call once a second from a clock that runs in the background, where Android pauses timers. */
+  tick(): void;
 }

@@ -1,0 +1,190 @@
+import type {Job} from '@/engine/jobs/job';
+import type {PlaceCell, Tags} from '@/engine/roads/cell';
+import {type Box, boxOfKey} from '@/engine/roads/grid';
+
+import {Lines} from './Lines';
+import {fold, hasHan} from './fold';
+import {lineOf} from './matchWords';
+import {loadPinyin, syllablesOf} from './pinyin';
+import {type Kind, STREET, kindOf} from './placeKinds';
+
+/** One named place, or all that a cell has of one street. */
+export interface Entry {
+  kind: Kind;
+  /** Where it is: one place of the cell, or several along a street. */
+  places: number[];
+  /** Its street and town, as a line. */
+  address: string;
+  /** On a street: a house number's digits and its place, by turns. */
+  houses: number[];
+}
+
+/** The Chinese names of a cell, as they are spoken. */
+export interface Sounds {
+  /** `bei jing zhan`, `beijingzhan` and `bjz`. */
+  syllables: Lines;
+  spelled: Lines;
+  initials: Lines;
+  entries: Entry[];
+}
+
+export interface CellIndex {
+  cell: PlaceCell;
+  box: Box;
+  names: Lines;
+  /** The entry of each line of `names`. */
+  entries: Entry[];
+  sounds: Sounds | null;
+  settlements: Entry[];
+  topFame: number;
+}
+
+const PLACES_PER_STEP = 250;
+const SOUNDS_PER_STEP = 50;
+
+const NO_HOUSES: number[] = [];
+const PLAIN_NUMBER = /^\d+$/;
+
+const nameKeys = new Map<string, boolean>();
+
+function isOtherName(key: string): boolean {
+  let answer = nameKeys.get(key);
+  if (answer === undefined) {
+    answer = /^(name:|\w+_name|brand|iata$|ref$|addr:housename$)/.test(key);
+    nameKeys.set(key, answer);
+  }
+  return answer;
+}
+
+export const streetOf = (tags: Tags): string | undefined =>
+  tags['addr:street'] ?? tags['addr:place'];
+
+class Builder {
+  readonly lines: string[] = [];
+  readonly entries: Entry[] = [];
+  readonly settlements: Entry[] = [];
+  /** The lines that are also searched by sound. */
+  readonly chinese: number[] = [];
+  topFame = STREET.fame;
+  private readonly streets = new Map<string, Entry>();
+  private readonly addresses = new Map<string, string>();
+
+  add(place: number, tags: Tags): void {
+    const number = tags['addr:housenumber'];
+    const street = streetOf(tags);
+    if (number !== undefined && street !== undefined) {
+      const {houses} = this.streets.get(street) ?? this.street(street);
+      if (PLAIN_NUMBER.test(number)) {
+        houses.push(Number(number), place);
+      } else {
+        for (const digits of fold(number).match(/\d+/g) ?? []) {
+          houses.push(Number(digits), place);
+        }
+      }
+    }
+    if (tags.name !== undefined) {
+      this.addNamed(place, tags, tags.name, street);
+    }
+  }
+
+  private addNamed(place: number, tags: Tags, name: string, street = ''): void {
+    const kind = kindOf(tags);
+    let entry: Entry;
+    if (kind === STREET) {
+      entry = this.streets.get(name) ?? this.street(name);
+      if (entry.places.push(place) > 1) {
+        return;
+      }
+    } else {
+      const address = this.addressLine(street, tags['addr:city']);
+      entry = {kind, places: [place], address, houses: NO_HOUSES};
+      this.topFame = Math.max(this.topFame, kind.fame);
+      this.addLine(entry, fold(name), true);
+      if (kind.radiusM) {
+        this.settlements.push(entry);
+      }
+    }
+    let known: string[] | undefined;
+    for (const key in tags) {
+      if (isOtherName(key) && tags[key] !== name) {
+        known ??= [fold(name)];
+        for (const other of tags[key]!.split(';')) {
+          const folded = fold(other);
+          if (!known.includes(folded)) {
+            known.push(folded);
+            // A translation alone does not call for the dictionary.
+            this.addLine(entry, folded, hasHan(name));
+          }
+        }
+      }
+    }
+  }
+
+  /** Addresses may spell their street a little differently from the street itself. */
+  private street(name: string): Entry {
+    const folded = fold(name);
+    let entry = this.streets.get(folded);
+    if (!entry) {
+      entry = {kind: STREET, places: [], address: '', houses: []};
+      this.streets.set(folded, entry);
+      this.addLine(entry, folded, true);
+    }
+    this.streets.set(name, entry);
+    return entry;
+  }
+
+  private addressLine(street: string, city = ''): string {
+    if (!street && !city) {
+      return '';
+    }
+    const text = `${street} ${city}`;
+    const line = this.addresses.get(text) ?? lineOf(fold(text));
+    this.addresses.set(text, line);
+    return line;
+  }
+
+  private addLine(entry: Entry, folded: string, bySound: boolean): void {
+    if (bySound && hasHan(folded)) {
+      this.chinese.push(this.lines.length);
+    }
+    this.lines.push(lineOf(folded));
+    this.entries.push(entry);
+  }
+}
+
+function* soundsOf({lines, entries, chinese}: Builder): Job<Sounds> {
+  yield* loadPinyin();
+  const names: string[][] = [];
+  for (const line of chinese) {
+    if (names.push(syllablesOf(lines[line].trim())) % SOUNDS_PER_STEP === 0) {
+      yield;
+    }
+  }
+  const initialsOf = (name: string[]): string =>
+    name.map(word => (PLAIN_NUMBER.test(word) ? word : word[0])).join('');
+  return {
+    syllables: new Lines(names.map(name => name.join(' '))),
+    spelled: new Lines(names.map(name => name.join(''))),
+    initials: new Lines(names.map(initialsOf)),
+    entries: chinese.map(line => entries[line]),
+  };
+}
+
+export function* indexCell(cell: PlaceCell): Job<CellIndex> {
+  const builder = new Builder();
+  for (let place = 0; place < cell.lat.length; place++) {
+    builder.add(place, cell.tagsOf(place));
+    if (place % PLACES_PER_STEP === 0) {
+      yield;
+    }
+  }
+  return {
+    cell,
+    box: boxOfKey(cell.layer, cell.key),
+    names: new Lines(builder.lines),
+    entries: builder.entries,
+    sounds: builder.chinese.length ? yield* soundsOf(builder) : null,
+    settlements: builder.settlements,
+    topFame: builder.topFame,
+  };
+}

@@ -1,0 +1,129 @@
+import type {Wgs84} from '@/engine/geo/coordinate';
+import {distanceM} from '@/engine/geo/measure';
+import type {Tags} from '@/engine/roads/cell';
+import type {SearchResult} from '@/models/Place';
+
+import type {Hit} from './Ranking';
+import {fold, hasHan} from './fold';
+import {type CellIndex, streetOf} from './indexCell';
+import {type Settlement, localityOf} from './localities';
+import {STREET} from './placeKinds';
+import {positionIn} from './position';
+
+/** Whom the results are written for. */
+export interface Reader {
+  /** The place's name in the reader's script. */
+  nameOf(tags: Tags): string;
+  /** ISO code of the country searched in, which orders street and number. */
+  country: string | null;
+}
+
+export const MAX_RESULTS = 12;
+
+/** One name this close is one place: a building and its entrance, or a pair of stops. */
+const SAME_PLACE_M = 150;
+/** Pieces of one street lie a cell apart at most. */
+const SAME_STREET_M = 3200;
+/** Across a town's edge it takes less, or each village's High Street would be one. */
+const SAME_STREET_ACROSS_TOWNS_M = 1200;
+
+const NUMBER_FIRST = new Set(
+  'US CA GB IE IM JE GG AU NZ ZA IN PK LK SG MY PH TH VN FR LU MC MA DZ TN NG KE GH HK'.split(
+    ' ',
+  ),
+);
+
+function streetAddress(street: string, number: string, reader: Reader): string {
+  if (hasHan(street)) {
+    const traditional = /^(TW|HK|MO)$/.test(reader.country ?? '');
+    const sign = /\d$/.test(number) && reader.country !== 'JP';
+    return `${street}${number}${sign ? (traditional ? '號' : '号') : ''}`;
+  }
+  const parts = NUMBER_FIRST.has(reader.country ?? '')
+    ? [number, street]
+    : [street, number];
+  return parts.join(' ').trim();
+}
+
+interface Described {
+  result: SearchResult;
+  key: string;
+  isStreet: boolean;
+  town?: Settlement;
+  /** Every piece that was merged into it. */
+  points: Wgs84[];
+}
+
+function describe(
+  {index, entry, place, isHouse}: Hit,
+  indexes: CellIndex[],
+  near: Wgs84,
+  reader: Reader,
+): Described {
+  const tags = index.cell.tagsOf(place);
+  const isStreet = entry.kind === STREET && !isHouse;
+  const street = streetOf(tags) ?? '';
+  const door =
+    street && streetAddress(street, tags['addr:housenumber'] ?? '', reader);
+  const isNamed = !isHouse && entry.places.length > 0;
+  const name = isNamed ? reader.nameOf(tags) : isHouse ? door : street;
+
+  const {town, district} = localityOf(index, place, indexes);
+  const isSmaller = !town || entry.kind.radiusM < town.kind.radiusM;
+  const parts = [
+    isNamed ? door : isHouse && tags.name ? reader.nameOf(tags) : '',
+    district && !entry.kind.radiusM ? reader.nameOf(district.tags()) : '',
+    tags['addr:city'] ?? (town && isSmaller ? reader.nameOf(town.tags()) : ''),
+  ].filter(
+    (part, at, all) => part && part !== name && all.indexOf(part) === at,
+  );
+  const point = positionIn(index.cell, place);
+  return {
+    result: {
+      name,
+      // Chinese addresses run from the large to the small.
+      address: parts.every(hasHan)
+        ? parts.reverse().join(' ')
+        : parts.join(', '),
+      lat: point.lat,
+      lon: point.lon,
+      distanceM: Math.round(distanceM(near, point)),
+    },
+    key: fold(isNamed ? tags.name! : name),
+    isStreet,
+    town,
+    points: [point],
+  };
+}
+
+function isSame(kept: Described, other: Described): boolean {
+  if (kept.key !== other.key) {
+    return false;
+  }
+  const streetM =
+    kept.town === other.town ? SAME_STREET_M : SAME_STREET_ACROSS_TOWNS_M;
+  const withinM = kept.isStreet && other.isStreet ? streetM : SAME_PLACE_M;
+  return kept.points.some(
+    point => distanceM(point, other.points[0]) <= withinM,
+  );
+}
+
+/** Names the hits and merges those that are one place, keeping the best of each. */
+export function resultsOf(
+  hits: Hit[],
+  indexes: CellIndex[],
+  near: Wgs84,
+  reader: Reader,
+): SearchResult[] {
+  const kept: Described[] = [];
+  for (let at = 0; at < hits.length && kept.length < MAX_RESULTS; at++) {
+    const described = describe(hits[at], indexes, near, reader);
+    const same = kept.find(other => isSame(other, described));
+    if (same) {
+      same.points.push(...described.points);
+    } else {
+      kept.push(described);
+    }
+  }
+  return kept.map(({result}) => result);
+}
