@@ -1,8 +1,145 @@
-import {InputError, type MapOptions} from './input';
+import polyline from '@mapbox/polyline';
+import {z} from 'zod';
+
+import {type LatLon, isOnEarth, wgs84} from '@/engine/geo/coordinate';
+import {finish} from '@/engine/jobs/job';
+import {limitKmh} from '@/engine/limits/limitValue';
+import {routeAlongLine} from '@/engine/steps/routeOf';
+import {createI18n} from '@/i18n/createI18n';
+import {createPhrase} from '@/i18n/voice/createPhrase';
+import type {Fix} from '@/models/Fix';
+import {DEFAULT_SETTINGS} from '@/models/Settings';
+
+import {Replay, type Second, defaultConfig} from '../drives/Replay';
+import {fixesOfGpx, isXml} from './gpx';
+import {
+  InputError,
+  type MapOptions,
+  idSchema,
+  parseLines,
+  printLine,
+  readInput,
+} from './input';
+import {openMap} from './map';
+
+/** A line is printed for every second, so one stray timestamp could print for years. */
+const LONGEST_DRIVE_HOURS = 72;
+const POLYLINE_PRECISION = 6;
+
+const reading = z
+  .number()
+  .nullish()
+  .transform(value => value ?? null);
+
+const fixSchema = z
+  .tuple([z.number(), z.number(), z.number(), reading, reading, reading])
+  .transform(([at, lat, lon, speedMs, headingDeg, accuracyM]): Fix => ({
+    ...wgs84(lat, lon),
+    at,
+    speedMs,
+    headingDeg,
+    accuracyM,
+    altitudeM: null,
+  }));
+
+const lineSchema = z
+  .string()
+  .regex(/^[?-~]+$/, 'not an encoded polyline')
+  .transform((text): LatLon[] => polyline.decode(text, POLYLINE_PRECISION))
+  .refine(
+    line => line.length > 1 && line.every(point => isOnEarth(...point)),
+    `not a line of two or more points, encoded with precision ${POLYLINE_PRECISION}`,
+  );
+
+const driveSchema = z.object({
+  id: idSchema,
+  route: lineSchema.nullish(),
+  fixes: z.array(fixSchema).min(1, 'a drive needs at least one fix'),
+});
+
+type Drive = z.infer<typeof driveSchema>;
+
+function readDrives(input: string): Drive[] {
+  const text = readInput(input);
+  const drives = isXml(text)
+    ? [{id: 'gpx', fixes: fixesOfGpx(text)}]
+    : parseLines(text, driveSchema);
+  for (const {id, fixes} of drives) {
+    fixes.sort((a, b) => a.at - b.at);
+    if (
+      fixes[fixes.length - 1].at - fixes[0].at >
+      LONGEST_DRIVE_HOURS * 3_600_000
+    ) {
+      throw new InputError(
+        `drive ${id} lasts over ${LONGEST_DRIVE_HOURS} hours; check that its times are all epoch milliseconds`,
+      );
+    }
+  }
+  return drives;
+}
+
+const tenths = (value: number | null): number | null =>
+  value && Math.round(value * 10) / 10;
+
+/** The glass tells finding and joining a route apart from following it; this output does not. */
+const STATES = {
+  finding: 'rerouting',
+  joining: 'navigating',
+  navigating: 'navigating',
+  rerouting: 'rerouting',
+  arrived: 'arrived',
+};
+
+function lineOf(id: Drive['id'], {view, effects}: Second): object {
+  const {guidance, car} = view;
+  const next = guidance?.next;
+  return {
+    id,
+    t: view.at,
+    speedKmh: tenths(view.speedKmh),
+    wayId: car?.wayId ?? null,
+    limitKmh: tenths(limitKmh(view.limit)),
+    state: guidance ? STATES[guidance.state] : 'free',
+    next: next
+      ? {
+          maneuver: next.step.maneuver,
+          distanceM: tenths(next.distanceM),
+          lanes: next.lanes,
+        }
+      : null,
+    said: effects.flatMap(effect =>
+      effect.type === 'say' ? [effect.text] : [],
+    ),
+    estimated: car?.estimated ?? false,
+    overspeed: view.overspeed,
+    cameraM: tenths(view.camera?.distanceM ?? null),
+    odometerM: tenths(car?.odometerM ?? 0),
+    wrongDatum: view.wrongDatum?.datum ?? null,
+  };
+}
 
 export async function replay(
-  _input: string,
-  _options: MapOptions,
+  input: string,
+  options: MapOptions,
 ): Promise<void> {
-  throw new InputError('replay is not built yet');
+  const drives = readDrives(input);
+  const roadData = await openMap(options);
+  const config = defaultConfig(
+    createPhrase(createI18n(options.language), DEFAULT_SETTINGS.units),
+  );
+  for (const {id, route, fixes} of drives) {
+    const host = new Replay(config, {roadData});
+    if (route) {
+      const [lat, lon] = route[route.length - 1];
+      await host.send({
+        type: 'guide',
+        at: fixes[0].at,
+        destination: {label: '', address: '', lat, lon},
+        route: finish(routeAlongLine(route, null)),
+      });
+    }
+    for await (const second of host.play(fixes)) {
+      printLine(lineOf(id, second));
+    }
+  }
 }

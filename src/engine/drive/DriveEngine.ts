@@ -1,0 +1,187 @@
+import {BreakReminder} from '@/engine/alerts/breakReminder';
+import {OverspeedWatch} from '@/engine/alerts/overspeed';
+import type {Wgs84} from '@/engine/geo/coordinate';
+import {distanceM} from '@/engine/geo/measure';
+import {type Region, regionAt} from '@/engine/geo/region';
+import {Guidance} from '@/engine/guidance/Guidance';
+import type {CarState} from '@/engine/matching/CarState';
+import {CarTracker} from '@/engine/matching/CarTracker';
+import {TripComputer, type TripEffect} from '@/engine/trips/tripComputer';
+import type {BreakClock} from '@/models/BreakClock';
+import type {Trip} from '@/models/Trip';
+
+import {CellPlanner} from './CellPlanner';
+import type {DriveConfig} from './DriveConfig';
+import type {DriveEffect, DriveEvent} from './DriveEvent';
+import {BLANK_VIEW, type DriveView} from './DriveView';
+import {Lookout} from './Lookout';
+import {keepUnchanged} from './keepUnchanged';
+
+const REGION_CHECKED_EVERY_M = 200;
+/** The view's parts, and the objects inside those. */
+const VIEW_DEPTH = 3;
+
+/** What an earlier run of the app left behind. */
+export interface Recovered {
+  trip?: Trip | null;
+  breakClock?: BreakClock;
+}
+
+/** One drive: events in, a view and effects out. It reads no clock and does no I/O. */
+export class DriveEngine {
+  view: DriveView = BLANK_VIEW;
+  private readonly tracker = new CarTracker();
+  private readonly cells = new CellPlanner();
+  private readonly overspeed = new OverspeedWatch();
+  private readonly guidance: Guidance;
+  private readonly lookout: Lookout;
+  private readonly trips: TripComputer;
+  private readonly breaks: BreakReminder;
+  /** How far the phone's clock has been turned back. Timers run on as if it had not. */
+  private setBackMs = 0;
+  private regionCheckedAt: Wgs84 | null = null;
+
+  constructor(
+    private config: DriveConfig,
+    {trip, breakClock}: Recovered = {},
+  ) {
+    this.guidance = new Guidance(config);
+    this.lookout = new Lookout(this.tracker, this.guidance);
+    this.trips = new TripComputer(trip);
+    this.breaks = new BreakReminder(breakClock);
+    this.tracker.speedometer.useEcu = config.useEcuSpeed;
+  }
+
+  handle(event: DriveEvent): DriveEffect[] {
+    this.setBackMs += Math.max(0, this.view.at - event.at);
+    const steadyAt = event.at + this.setBackMs;
+    this.note(event, steadyAt);
+    const effects = this.advance(event.at, steadyAt);
+    if (event.type === 'endTrip') {
+      effects.push(...this.recorded(this.trips.end()));
+      this.view = {...this.view, trip: null};
+    }
+    return effects;
+  }
+
+  private note(event: DriveEvent, steadyAt: number): void {
+    const {tracker, guidance} = this;
+    switch (event.type) {
+      case 'fix':
+        return tracker.noteFix(event.fix, steadyAt);
+      case 'obd':
+        return tracker.speedometer.noteEcu(steadyAt, event.sample.speedKmh);
+      case 'roads':
+        tracker.hint = null;
+        tracker.setRoads(event.roads);
+        return guidance.setRoads(event.roads.graph);
+      case 'config':
+        this.config = event.config;
+        tracker.speedometer.useEcu = event.config.useEcuSpeed;
+        return guidance.configure(event.config);
+      case 'guide':
+        return guidance.start(event.destination, event.route);
+      case 'endGuidance':
+        return guidance.end();
+      case 'routeFound':
+        return guidance.routeFound(event.requestId, event.route);
+      case 'routeFailed':
+        return guidance.routeFailed(event.requestId);
+      case 'call':
+        return guidance.setInCall(event.active);
+    }
+  }
+
+  private advance(at: number, steadyAt: number): DriveEffect[] {
+    const {tracker, guidance, lookout, config} = this;
+    const steadyCar = tracker.stateAt(steadyAt);
+    const car = steadyCar && {...steadyCar, at};
+    const speedKmh = tracker.speedometer.shownKmh(steadyAt, config.speedFactor);
+    lookout.renewHint();
+    const {
+      limit = null,
+      nextLimit = null,
+      camera = null,
+    } = car ? lookout.look(car, at, config) : {};
+
+    const effects = car ? this.keepRecords(car) : [];
+    if (
+      this.overspeed.update(
+        steadyAt,
+        speedKmh,
+        limit,
+        config.overspeedTolKmh,
+      ) &&
+      config.beep
+    ) {
+      effects.push({type: 'tone', tone: 'overspeed'});
+      guidance.announce({kind: 'overspeed', limit});
+    }
+    if (camera?.isNew) {
+      effects.push({type: 'tone', tone: 'camera'});
+      guidance.announce({kind: 'camera', limit: camera.limit});
+    }
+    effects.push(...guidance.update(steadyCar, steadyAt));
+    const load = car && this.cells.update(car);
+
+    const {trip} = this.trips;
+    const view: DriveView = {
+      at,
+      speedKmh,
+      altitudeM: tracker.altitudeAt(steadyAt),
+      car,
+      region: car && this.regionOf(car),
+      limit,
+      nextLimit,
+      overspeed: this.overspeed.warning,
+      camera: camera && {distanceM: camera.distanceM},
+      breakDue: this.breaks.isShown(at),
+      trip: trip && {
+        distanceM: trip.distanceM,
+        movingS: trip.movingS,
+        avgKmh: trip.avgKmh,
+        maxKmh: trip.maxKmh,
+      },
+      guidance: guidance.view,
+      wrongDatum: lookout.datums.wrong,
+    };
+    this.view = keepUnchanged(this.view, view, VIEW_DEPTH);
+    return load ? [...effects, load] : effects;
+  }
+
+  private keepRecords(car: CarState): DriveEffect[] {
+    const {tripProfileId, breakReminder} = this.config;
+    const effects: DriveEffect[] = this.recorded(
+      this.trips.update(car, {
+        profileId: tripProfileId ?? '',
+        destinationLabel: this.guidance.view?.destination.label ?? null,
+      }),
+    );
+    for (const effect of tripProfileId === null
+      ? []
+      : this.breaks.update(car, breakReminder)) {
+      if (effect.type === 'breakDue') {
+        this.guidance.announce({kind: 'break'});
+      } else {
+        effects.push(effect);
+      }
+    }
+    return effects;
+  }
+
+  private recorded(effects: TripEffect[]): TripEffect[] {
+    return this.config.tripProfileId === null ? [] : effects;
+  }
+
+  /** At sea, and on a bridge over it, the last region holds. */
+  private regionOf({position}: CarState): Region | null {
+    if (
+      this.regionCheckedAt &&
+      distanceM(this.regionCheckedAt, position) < REGION_CHECKED_EVERY_M
+    ) {
+      return this.view.region;
+    }
+    this.regionCheckedAt = position;
+    return regionAt(position) ?? this.view.region;
+  }
+}

@@ -1,0 +1,47 @@
+import type {BreakEffect} from '@/engine/alerts/breakReminder';
+import type {Wgs84} from '@/engine/geo/coordinate';
+import type {GuidanceEffect} from '@/engine/guidance/GuidanceEffect';
+import type {Neighbourhood} from '@/engine/matching/neighbourhood';
+import type {TripEffect} from '@/engine/trips/tripComputer';
+import type {Fix} from '@/models/Fix';
+import type {ObdSample} from '@/models/ObdSample';
+import type {Destination} from '@/models/Place';
+import type {Route} from '@/models/Route';
+
+import type {DriveConfig} from './DriveConfig';
+
+export type DriveInput =
+  | {type: 'fix'; fix: Fix}
+  /** Once a second, whatever else happens. */
+  | {type: 'tick'}
+  | {type: 'obd'; sample: ObdSample}
+  | {type: 'roads'; roads: Neighbourhood}
+  | {type: 'config'; config: DriveConfig}
+  /** Without a route, one is asked for from the first good fix. */
+  | {type: 'guide'; destination: Destination; route: Route | null}
+  | {type: 'endGuidance'}
+  | {type: 'routeFound'; requestId: number; route: Route}
+  | {type: 'routeFailed'; requestId: number}
+  | {type: 'call'; active: boolean}
+  | {type: 'endTrip'};
+
+/** `at` is the phone's clock when the event arrives. */
+export type DriveEvent = DriveInput & {at: number};
+
+/**
+ * Answer it with a `roads` event from `prepareNeighbourhood(cells, centre)`, and
+ * again whenever these cells change. It replaces any request before it.
+ */
+export interface LoadRoads {
+  type: 'loadRoads';
+  /** Of the `roads` layer, nearest first. */
+  keys: string[];
+  centre: Wgs84;
+}
+
+export type DriveEffect =
+  | GuidanceEffect
+  | TripEffect
+  | Exclude<BreakEffect, {type: 'breakDue'}>
+  | LoadRoads
+  | {type: 'tone'; tone: 'overspeed' | 'camera'};

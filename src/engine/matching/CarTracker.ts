@@ -1,0 +1,212 @@
+import {positionOf} from '@/engine/geo/coordinate';
+import {distanceM} from '@/engine/geo/measure';
+import {FixGate, accuracyOf} from '@/engine/speed/FixGate';
+import {type Motion, MotionMeter} from '@/engine/speed/MotionMeter';
+import {Odometer} from '@/engine/speed/Odometer';
+import {
+  MAX_ACCURACY_M,
+  SPEED_EXPIRES_S,
+  Speedometer,
+} from '@/engine/speed/Speedometer';
+import type {Fix} from '@/models/Fix';
+import type {SpeedLimit} from '@/models/SpeedLimit';
+
+import type {CarState} from './CarState';
+import {DeadReckoning, type Whereabouts} from './DeadReckoning';
+import type {Spot} from './Road';
+import {RoadMatcher} from './RoadMatcher';
+import type {RouteHint} from './RouteHint';
+import type {Observation} from './evidence';
+import type {Guess} from './guess';
+import type {Neighbourhood} from './neighbourhood';
+import {agreedLimit, likeliest} from './verdict';
+
+/** One missing fix is no gap. */
+export const ESTIMATE_AFTER_S = 2;
+/** Up to this long, the speeds at a gap's two ends tell what happened in it. */
+const SHORT_GAP_S = 8;
+
+interface Sighted {
+  fix: Fix;
+  motion: Motion;
+  arrivedAt: number;
+}
+
+/** Turns fixes, and their absence, into the car's place, speed and distance. Its clock never runs backwards. */
+export class CarTracker {
+  readonly speedometer = new Speedometer();
+  hint: RouteHint | null = null;
+  private readonly gate = new FixGate();
+  private readonly meter = new MotionMeter();
+  private readonly odometer = new Odometer();
+  private matcher: RoadMatcher | null = null;
+  /** The last accepted fix, and the last that was accurate too. */
+  private latest: Fix | null = null;
+  private good: Sighted | null = null;
+  /** When the matcher last saw a fix, by the fixes' clock, and the metres since. */
+  private observedAt = 0;
+  private unobservedM = 0;
+  private chosen: Guess | null = null;
+  private settled: Whereabouts | null = null;
+  private reckoning: DeadReckoning | null = null;
+
+  get roads(): Neighbourhood | null {
+    return this.matcher?.roads ?? null;
+  }
+
+  get spot(): Spot | null {
+    return this.reckoning ? this.reckoning.spot : this.chosen;
+  }
+
+  setRoads(roads: Neighbourhood): void {
+    if (this.matcher) {
+      this.reckoning?.moveTo(this.matcher.roads, roads);
+      this.matcher.moveTo(roads);
+    } else {
+      this.matcher = new RoadMatcher(roads);
+    }
+    if (this.good) {
+      if (!this.matcher.guesses.length) {
+        this.observe(this.good);
+      }
+      this.settle(this.good);
+    }
+  }
+
+  noteFix(given: Fix, at: number): void {
+    const accepted = this.gate.screen(given, at);
+    if (!accepted) {
+      return;
+    }
+    const {fix, afresh} = accepted;
+    this.latest = fix;
+    if (afresh) {
+      this.good = this.reckoning = this.settled = this.chosen = null;
+      this.meter.reset();
+      this.matcher?.restart();
+    }
+    if (accuracyOf(fix) > MAX_ACCURACY_M) {
+      this.speedometer.noteGps(at, null);
+      return;
+    }
+    const now = {fix, motion: this.meter.measure(fix), arrivedAt: at};
+    this.speedometer.noteGps(at, now.motion.speedMs);
+    const drivenM = this.good ? this.bridge(this.good, now) : 0;
+    this.odometer.add(drivenM - (this.reckoning?.drivenM ?? 0));
+    this.unobservedM += drivenM;
+    this.reckoning = null;
+    this.good = now;
+    // A standing car's drift says nothing new of its road, however long it is listened to.
+    if (
+      now.motion.speedMs !== 0 ||
+      drivenM > 0 ||
+      !this.matcher?.guesses.length
+    ) {
+      this.observe(now);
+      this.settle(now);
+    }
+  }
+
+  /** Null before the first fix. */
+  stateAt(at: number): CarState | null {
+    const {latest, good, speedometer} = this;
+    if (!latest) {
+      return null;
+    }
+    const ageS = (at - (good?.arrivedAt ?? -Infinity)) / 1000;
+    if (good && this.settled && ageS >= ESTIMATE_AFTER_S) {
+      this.reckoning ??= new DeadReckoning(
+        this.settled,
+        good.motion.speedMs ?? 0,
+        good.arrivedAt,
+      );
+      this.odometer.add(
+        this.reckoning.runTo(at, speedometer.ecuMs(at), this.roads, this.hint),
+      );
+    }
+    const {reckoning} = this;
+    const place = reckoning ?? this.settled;
+    const onlyVague = latest !== good?.fix;
+    const measured = positionOf(latest);
+    const speedMs = speedometer.trueMs(at);
+    return {
+      at,
+      position:
+        !place || (onlyVague && reckoning?.expired) ? measured : place.position,
+      measured,
+      accuracyM: latest.accuracyM,
+      headingDeg: place?.headingDeg ?? null,
+      speedMs,
+      moving: (speedMs ?? reckoning?.speedMs ?? good?.motion.speedMs ?? 0) > 0,
+      trusted: !reckoning && !onlyVague,
+      estimated: reckoning !== null && !reckoning.expired,
+      odometerM: this.odometer.metres,
+      wayId: this.spot?.road.wayId ?? null,
+    };
+  }
+
+  altitudeAt(at: number): number | null {
+    const {good} = this;
+    return good && at - good.arrivedAt < SPEED_EXPIRES_S * 1000
+      ? good.fix.altitudeM
+      : null;
+  }
+
+  /** The limit of the car's road, if there is no real doubt of it. `wallAt` is the time of day. */
+  limitAt(wallAt: number): SpeedLimit | null {
+    const {matcher, chosen, reckoning} = this;
+    if (!matcher || !chosen) {
+      return null;
+    }
+    if (!reckoning) {
+      return agreedLimit(matcher, chosen, wallAt);
+    }
+    return reckoning.spot && reckoning.sure
+      ? matcher.roads.limitOn(reckoning.spot.road, wallAt)
+      : null;
+  }
+
+  /** The metres driven between two accurate fixes. */
+  private bridge(from: Sighted, to: Sighted): number {
+    const elapsedS = (to.fix.at - from.fix.at) / 1000;
+    const [fromMs, toMs] = [from.motion.speedMs, to.motion.speedMs];
+    if (elapsedS <= SHORT_GAP_S) {
+      return (((fromMs ?? toMs ?? 0) + (toMs ?? fromMs ?? 0)) / 2) * elapsedS;
+    }
+    const apartM = distanceM(from.fix, to.fix);
+    if (
+      apartM < 2 * (accuracyOf(from.fix) + accuracyOf(to.fix)) &&
+      !this.reckoning?.measured
+    ) {
+      return 0;
+    }
+    this.matcher?.restart(true);
+    return Math.max(apartM, this.reckoning?.lengthTo(to.fix) ?? 0);
+  }
+
+  private observe({fix, motion}: Sighted): void {
+    const observation: Observation = {
+      fix,
+      motion,
+      elapsedS: Math.max(0.1, (fix.at - this.observedAt) / 1000),
+      drivenM: this.unobservedM,
+    };
+    this.observedAt = fix.at;
+    this.unobservedM = 0;
+    this.matcher?.observe(observation, this.hint);
+  }
+
+  private settle({fix, motion}: Sighted): void {
+    const {matcher} = this;
+    this.chosen = matcher && likeliest(matcher);
+    const pose = this.chosen?.road.poseAt(this.chosen.alongM);
+    this.settled = {
+      position:
+        matcher && pose
+          ? matcher.roads.frame.leave(pose.x, pose.y)
+          : positionOf(fix),
+      headingDeg: motion.headingDeg ?? this.settled?.headingDeg ?? null,
+      spot: this.chosen,
+    };
+  }
+}

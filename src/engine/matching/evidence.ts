@@ -1,0 +1,88 @@
+import type {Frame} from '@/engine/geo/frame';
+import {wrapDeg} from '@/engine/geo/measure';
+import {accuracyOf} from '@/engine/speed/FixGate';
+import type {Motion} from '@/engine/speed/MotionMeter';
+import type {Fix} from '@/models/Fix';
+
+import type {Advance, Guess, Sighting} from './guess';
+
+/** A receiver's accuracy is the radius that holds two fixes in three: 1.5 standard deviations. */
+const ACCURACY_SIGMAS = 1.5;
+/** The map's own error and the width of the road leave this much, however good the fix. */
+const LEAST_DRIFT_M = 4;
+/** The time in which the receiver's error falls to a third. */
+const DRIFT_MEMORY_S = 20;
+/** The error that is new with each fix, as a share of the drift. */
+const NOISE_SHARE = 0.12;
+/** Beyond this many deviations, and a road's half width, an offset is no longer drift. */
+const DRIFT_SIGMAS = 3;
+const HALF_ROAD_M = 6;
+
+/** How well a car off the map explains any fix, against a perfect fit to a road. */
+const OFF_ROAD_FIT = 0.01;
+/** A heading that fits no segment: a cut corner, a lane change, a reflection. */
+const STRAY_HEADING_FIT = 0.01;
+
+/** One fix, with the way the car came to it. */
+export interface Observation {
+  fix: Fix;
+  motion: Motion;
+  elapsedS: number;
+  drivenM: number;
+}
+
+/** An observation in a frame, with the errors to expect of it. */
+export class Evidence implements Sighting {
+  readonly x: number;
+  readonly y: number;
+  readonly driftM: number;
+  readonly noiseVariance: number;
+  readonly speedMs: number;
+  readonly headingDeg: number | null;
+  readonly advance: Advance;
+  readonly offRoadFit: number;
+  private readonly headingErrorDeg: number;
+
+  constructor({fix, motion, elapsedS, drivenM}: Observation, frame: Frame) {
+    const {x, y} = frame.enter('wgs84', fix.lat, fix.lon);
+    this.x = x;
+    this.y = y;
+    this.driftM = Math.max(LEAST_DRIFT_M, accuracyOf(fix) / ACCURACY_SIGMAS);
+    this.noiseVariance = (NOISE_SHARE * this.driftM) ** 2;
+    this.speedMs = motion.speedMs ?? 0;
+    this.headingDeg = motion.headingDeg;
+    this.headingErrorDeg =
+      (motion.derivedHeading ? 20 : 3 + this.driftM / 4) +
+      25 / (this.speedMs + 1);
+
+    const driftKept = Math.exp(-elapsedS / DRIFT_MEMORY_S);
+    const driftVariance = this.driftM ** 2 * (1 - driftKept ** 2);
+    const speedErrorMs = motion.derivedSpeed ? 1.5 : 0.2 + this.driftM / 40;
+    // Over a longer step the speed in between is itself unknown.
+    const lengthErrorM = drivenM * (0.02 + 0.01 * Math.min(15, elapsedS - 1));
+    this.advance = {
+      metres: drivenM,
+      variance: speedErrorMs ** 2 * elapsedS + lengthErrorM ** 2,
+      driftKept,
+      driftVariance,
+    };
+    this.offRoadFit = OFF_ROAD_FIT / (driftVariance + this.noiseVariance);
+  }
+
+  /** From 1 for a road that runs the car's way down to almost 0. */
+  headingFit(roadDeg: number): number {
+    if (this.headingDeg === null) {
+      return 1;
+    }
+    const offDeg = Math.abs(wrapDeg(this.headingDeg - roadDeg));
+    const near = (1 + (offDeg / this.headingErrorDeg) ** 2 / 4) ** -2.5;
+    return near + STRAY_HEADING_FIT / (1 + (offDeg / 60) ** 4);
+  }
+
+  /** Drift can explain a steady offset step by step, but not one of any size. */
+  offsetFit({x, y}: Guess): number {
+    const excess =
+      (Math.sqrt(x * x + y * y) - HALF_ROAD_M) / this.driftM - DRIFT_SIGMAS;
+    return excess > 0 ? Math.exp(-0.5 * excess * excess) : 1;
+  }
+}

@@ -1,0 +1,56 @@
+import {KMH_PER_MS} from '@/engine/geo/units';
+
+/** With worse accuracy than this, a fix gives no speed and no road. */
+export const MAX_ACCURACY_M = 50;
+export const SPEED_EXPIRES_S = 3;
+/** Ticks are a second apart, so GPS has taken over within 3 s of the last sample. */
+export const ECU_EXPIRES_S = 2;
+const MAX_ECU_KMH = 255;
+
+interface Reading {
+  at: number;
+  kmh: number | null;
+}
+
+const NO_READING: Reading = {at: -Infinity, kmh: null};
+
+/** Chooses between the receiver's speed and the car's own, and lets each expire. */
+export class Speedometer {
+  useEcu = false;
+  private gps = NO_READING;
+  private ecu = NO_READING;
+
+  noteGps(at: number, speedMs: number | null): void {
+    this.gps = {at, kmh: speedMs === null ? null : speedMs * KMH_PER_MS};
+  }
+
+  noteEcu(at: number, kmh: number | null): void {
+    this.ecu = {
+      at,
+      kmh: kmh !== null && kmh >= 0 && kmh <= MAX_ECU_KMH ? kmh : null,
+    };
+  }
+
+  ecuMs(at: number): number | null {
+    const kmh = this.ecuKmh(at);
+    return kmh === null ? null : kmh / KMH_PER_MS;
+  }
+
+  trueMs(at: number): number | null {
+    const kmh = this.shownKmh(at, 1);
+    return kmh === null ? null : kmh / KMH_PER_MS;
+  }
+
+  /** The factor matches GPS to the dashboard. The car's own speed needs none. */
+  shownKmh(at: number, factor: number): number | null {
+    const {kmh} = this.gps;
+    const fresh = kmh !== null && at - this.gps.at < SPEED_EXPIRES_S * 1000;
+    return this.ecuKmh(at) ?? (fresh ? kmh * factor : null);
+  }
+
+  private ecuKmh(at: number): number | null {
+    return this.useEcu && at - this.ecu.at <= ECU_EXPIRES_S * 1000
+      ? this.ecu.kmh
+      : null;
+  }
+}
