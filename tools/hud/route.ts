@@ -1,8 +1,48 @@
-import {InputError, type MapOptions} from './input';
+import {z} from 'zod';
 
-export async function route(
-  _input: string,
-  _options: MapOptions,
-): Promise<void> {
-  throw new InputError('route is not built yet');
+import {wgs84} from '@/engine/geo/coordinate';
+import {ServiceError} from '@/services/ServiceError';
+import {routingOnDevice} from '@/services/routing/onDevice';
+
+import {
+  InputError,
+  type MapOptions,
+  idSchema,
+  latLonSchema,
+  parseLines,
+  printLine,
+  readInput,
+} from './input';
+import {openMap} from './map';
+
+const tripSchema = z.object({
+  id: idSchema,
+  from: latLonSchema,
+  to: latLonSchema,
+  avoidTolls: z.boolean().default(false),
+  avoidHighways: z.boolean().default(false),
+  headingDeg: z.number().nullish(),
+});
+
+export async function route(input: string, options: MapOptions): Promise<void> {
+  const trips = parseLines(readInput(input), tripSchema);
+  if (!options.map) {
+    throw new InputError('route needs a map: add --map FILE.osm.pbf');
+  }
+  const routing = routingOnDevice(await openMap(options));
+  for (const {id, from, to, ...request} of trips) {
+    try {
+      const routes = await routing.routes(
+        wgs84(...from),
+        wgs84(...to),
+        request,
+      );
+      printLine({id, routes});
+    } catch (error) {
+      if (!(error instanceof ServiceError)) {
+        throw error;
+      }
+      printLine({id, routes: [], failure: error.failure});
+    }
+  }
 }

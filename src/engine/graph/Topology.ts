@@ -8,7 +8,7 @@ export interface Topology {
   cells: readonly RoadCell[];
   firstEdge: Uint32Array;
   edgeCell: Uint16Array;
-  /** The node that each arc ends at. */
+  /** The node that each arc ends at; `NONE` for a major edge that a roads cell replaces. */
   arcHead: Int32Array;
   /** Node `n` is left by `outArcs[firstOut[n]]` up to `outArcs[firstOut[n + 1]]`, legal or not. */
   firstOut: Uint32Array;

@@ -1,5 +1,6 @@
 import type {Job} from '@/engine/jobs/job';
 import {NodeFlag, type RoadCell} from '@/engine/roads/cell';
+import {cellUnits, keyOf} from '@/engine/roads/grid';
 
 import {RoadGraph} from './RoadGraph';
 import {NONE, type Topology} from './Topology';
@@ -55,6 +56,34 @@ function* joinCells(
   return {cells, firstEdge, edgeCell, arcHead, nodeFlags};
 }
 
+/** Unlinks the major edges that a roads cell holds too. The layers are cut alike, so they meet at its border. */
+function* dropDoubles({
+  cells,
+  firstEdge,
+  arcHead,
+}: Pick<Topology, 'cells' | 'firstEdge' | 'arcHead'>): Job<void> {
+  const detailed = new Set(
+    cells
+      .filter(({layer}) => layer === 'roads')
+      .map(({datum, key}) => datum + key),
+  );
+  const side = 2 * cellUnits('roads');
+  for (const [c, {layer, datum, edgeShape, lat, lon}] of cells.entries()) {
+    if (layer !== 'major' || !detailed.size) {
+      continue;
+    }
+    for (let edge = firstEdge[c]; edge < firstEdge[c + 1]; edge++) {
+      const p = edgeShape[edge - firstEdge[c]];
+      const row = Math.floor((lat[p] + lat[p + 1]) / side);
+      const column = Math.floor((lon[p] + lon[p + 1]) / side);
+      if (detailed.has(datum + keyOf('roads', row, column))) {
+        arcHead.fill(NONE, 2 * edge, 2 * edge + 2);
+      }
+    }
+    yield;
+  }
+}
+
 /** A counting sort of the arcs by the node that they leave. */
 function* listArcs(
   arcHead: Int32Array,
@@ -85,9 +114,10 @@ function* listArcs(
   return {firstOut, outArcs};
 }
 
-/** Stitches cells into one directed network. */
+/** Stitches cells into one directed network. Where both layers are given, `roads` outranks `major`. */
 export function* buildGraph(cells: readonly RoadCell[]): Job<RoadGraph> {
   const joined = yield* joinCells(cells);
+  yield* dropDoubles(joined);
   const lists = yield* listArcs(joined.arcHead, joined.nodeFlags.length);
   const graph = new RoadGraph({...joined, ...lists});
   yield* compileRestrictions(graph);

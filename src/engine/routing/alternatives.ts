@@ -6,7 +6,7 @@ import {CLOSED} from './network';
 import type {Path, Search} from './search';
 import {TICKS_PER_S} from './travelTime';
 
-const MOST_ROUTES = 3;
+export const MOST_ROUTES = 3;
 const MOST_TRIES = 5;
 
 /** An alternative shares at most this much of its length with any route before it. */

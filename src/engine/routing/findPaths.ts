@@ -7,8 +7,8 @@ import type {RouteOptions} from '@/models/Route';
 import {withAlternatives} from './alternatives';
 import {SECOND_CHOICE_TICKS, anchorsNear} from './anchors';
 import {bestPath} from './bestPath';
-import {durationS, lengthM} from './measurePath';
-import {costsFor, networkOf} from './network';
+import {durationS, lengthM, passesThrough} from './measurePath';
+import {ArcKind, avoidedKinds, costsFor, networkOf} from './network';
 import type {Path, Search} from './search';
 
 /** A first or last arc with less than this to drive is only the junction that the route starts or ends at. */
@@ -24,6 +24,8 @@ export interface PathRequest extends RouteOptions {
 export interface TimedPath extends Path {
   lengthM: number;
   durationS: number;
+  /** It uses a last resort, which roads beyond this graph might spare it. */
+  isMakeshift: boolean;
 }
 
 function withoutStubs(graph: RoadGraph, {arcs, startM, endM}: Path): Path {
@@ -62,6 +64,10 @@ export function* findPaths(
         ...withoutStubs(graph, path),
         lengthM: lengthM(graph, path),
         durationS: durationS(search, path),
+        isMakeshift:
+          found.cost >= SECOND_CHOICE_TICKS ||
+          passesThrough(network, path, ArcKind.endsOnly) ||
+          passesThrough(network, path, avoidedKinds(request)),
       }));
     }
   }

@@ -1,6 +1,6 @@
 import type {RoadGraph} from '@/engine/graph';
 
-import {ArcKind, delayBefore} from './network';
+import {ArcKind, type Network, delayBefore} from './network';
 import {type Path, type Search, ticksLeft} from './search';
 import {BOARDING_TICKS, TICKS_PER_S} from './travelTime';
 import {turnCost, turnTime} from './turnCost';
@@ -46,4 +46,16 @@ export function durationS(search: Search, path: Path): number {
       edgeTicks[to >> 1],
   );
   return ticks / TICKS_PER_S;
+}
+
+/** Whether it enters arcs of these kinds and leaves them again, rather than starting or ending on them. */
+export function passesThrough(
+  {arcKind}: Network,
+  {arcs}: Path,
+  kinds: number,
+): boolean {
+  const isOfKind = arcs.map(arc => (arcKind[arc] & kinds) !== 0);
+  return isOfKind
+    .slice(isOfKind.indexOf(false) + 1, isOfKind.lastIndexOf(false) + 1)
+    .includes(true);
 }

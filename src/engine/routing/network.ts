@@ -172,13 +172,16 @@ export function* networkOf(graph: RoadGraph): Job<Network> {
   return network;
 }
 
+export const avoidedKinds = (options: RouteOptions): number =>
+  (options.avoidTolls ? ArcKind.toll : 0) |
+  (options.avoidHighways ? ArcKind.highway : 0);
+
 /** The arcs' costs to a driver with these options. */
 export function* costsFor(
   {arcCost, arcKind}: Network,
-  {avoidTolls, avoidHighways}: RouteOptions,
+  options: RouteOptions,
 ): Job<Int32Array> {
-  const avoided =
-    (avoidTolls ? ArcKind.toll : 0) | (avoidHighways ? ArcKind.highway : 0);
+  const avoided = avoidedKinds(options);
   if (!avoided) {
     return arcCost;
   }

@@ -1,0 +1,118 @@
+import type {RoadGraph} from '@/engine/graph';
+import type {RoadCell} from '@/engine/roads/cell';
+import {keysAround} from '@/engine/roads/grid';
+import {type TimedPath, findPaths} from '@/engine/routing';
+import {type TripArea, WIDTHS, type Width} from '@/engine/routing/TripArea';
+import type {ServiceFailure} from '@/services/ServiceError';
+import {runJob} from '@/services/jobs/runJob';
+
+import type {RoadsInHand} from './RoadsInHand';
+import type {RouteRequest} from './RoutingService';
+
+export interface Plan {
+  graph: RoadGraph;
+  /** Never empty. */
+  paths: TimedPath[];
+}
+
+/** Finds one trip's paths, widening its corridor until missing cells are unlikely to hide a better one. */
+export class TripPlanner {
+  /** The best so far, settled or not. */
+  plan: Plan | null = null;
+  /** Why cells that were asked for did not come. */
+  failure: ServiceFailure | null = null;
+  /** Some cell of the corridor is neither stored nor downloaded. */
+  hasGaps = false;
+  private solvedOn = 0;
+
+  constructor(
+    private readonly area: TripArea,
+    private readonly request: RouteRequest,
+    private readonly roads: RoadsInHand,
+    private readonly graphOf: (cells: RoadCell[]) => Promise<RoadGraph>,
+  ) {}
+
+  /** The first corridor, without a request. True if its plan can stand. */
+  async settleOnStored(): Promise<boolean> {
+    const [width] = WIDTHS;
+    await this.gather(width, false);
+    const best = await this.solve();
+    const mayBeDirect = !this.hasGaps || !!this.request.quick;
+    return (
+      !!best &&
+      ((mayBeDirect && this.area.isDirect(best, width)) ||
+        (await this.hasSeenAllShorter(best)))
+    );
+  }
+
+  async widen(mayDownload: boolean): Promise<void> {
+    for (const width of WIDTHS) {
+      await this.gather(width, mayDownload);
+      let best = await this.solve();
+      if (!best && this.area.isLong && this.hasGaps) {
+        // A usual trip keeps the streets along its line, and no major cells.
+        await this.readStoredStreets(width);
+        best = await this.solve();
+      }
+      if (
+        best &&
+        (this.area.isDirect(best, width) ||
+          (await this.hasSeenAllShorter(best)))
+      ) {
+        return;
+      }
+    }
+  }
+
+  private async gather(width: Width, mayDownload: boolean): Promise<void> {
+    const {area, roads} = this;
+    const obtain = async (layer: RoadCell['layer'], keys: string[]) => {
+      await roads.read(layer, keys);
+      if (mayDownload && !this.failure && !roads.covers(layer, keys)) {
+        this.failure = await roads.download(layer, keys);
+      }
+      return roads.covers(layer, keys);
+    };
+    const hasMajor = await obtain('major', area.majorKeys(width));
+    const major = roads.cells.filter(({layer}) => layer === 'major');
+    const keys = await runJob(area.roadKeys(width, major));
+    this.hasGaps = !(await obtain('roads', keys)) || !hasMajor;
+    if (!area.isLong) {
+      await this.readStoredStreets(width);
+    }
+  }
+
+  private async readStoredStreets(width: Width): Promise<void> {
+    const {area, roads} = this;
+    await roads.readWhileRoom(
+      await runJob(area.keysWithin(area.storedReachM(width))),
+    );
+  }
+
+  private async solve(): Promise<TimedPath | undefined> {
+    const {from, to} = this.area;
+    const {cells} = this.roads;
+    // Without an end's own cell, the route would stop at some road nearby.
+    const hasEnds = [from, to].every(end =>
+      this.roads.covers('roads', keysAround('roads', end, 0)),
+    );
+    if (hasEnds && cells.length > this.solvedOn) {
+      this.solvedOn = cells.length;
+      const graph = await this.graphOf(cells);
+      const paths = await runJob(findPaths(graph, from, to, this.request));
+      this.plan = paths.length ? {graph, paths} : this.plan;
+    }
+    return this.plan?.paths[0];
+  }
+
+  /** Every cell that a route no longer than this one could touch is in hand. */
+  private async hasSeenAllShorter(best: TimedPath): Promise<boolean> {
+    const {area, roads} = this;
+    const reachM = Math.max(best.lengthM, area.straightM);
+    return (
+      !best.isMakeshift &&
+      !area.isLong &&
+      roads.covers('roads', await runJob(area.keysWithin(reachM)))
+    );
+  }
+}

@@ -1,0 +1,83 @@
+import type {Wgs84} from '@/engine/geo/coordinate';
+import {type RoadGraph, buildGraph} from '@/engine/graph';
+import type {RoadCell} from '@/engine/roads/cell';
+import {describePaths} from '@/engine/routing';
+import {FURTHEST_TRIP_M, TripArea} from '@/engine/routing/TripArea';
+import type {Route} from '@/models/Route';
+import {ServiceError} from '@/services/ServiceError';
+import {runJob} from '@/services/jobs/runJob';
+import type {RoadData} from '@/services/roadData/RoadData';
+
+import {RoadsInHand} from './RoadsInHand';
+import type {RouteRequest, RoutingService} from './RoutingService';
+import {type Plan, TripPlanner} from './TripPlanner';
+
+/** For this long after the server has let us down, a route on stored cells does not wait for it. */
+const SERVER_DOWN_FOR_MS = 60_000;
+
+export interface DeviceRouting extends RoutingService {
+  /** Routes from stored cells that no download is likely to better, or null. */
+  settledRoutes(
+    from: Wgs84,
+    to: Wgs84,
+    request: RouteRequest,
+  ): Promise<Route[] | null>;
+}
+
+/** Keeps the last graph, since a toggle or a reroute asks about the same cells again. */
+function graphKeeper(
+  roadData: RoadData,
+): (cells: RoadCell[]) => Promise<RoadGraph> {
+  let last: {cells: Set<RoadCell>; graph: Promise<RoadGraph>} | null = null;
+  roadData.onChange(() => (last = null));
+  return cells => {
+    if (!last || !cells.every(cell => last!.cells.has(cell))) {
+      last = {cells: new Set(cells), graph: runJob(buildGraph(cells))};
+    }
+    return last.graph;
+  };
+}
+
+const routesOf = ({graph, paths}: Plan): Promise<Route[]> =>
+  runJob(describePaths(graph, paths));
+
+/** The router over cells. It takes as long as its downloads do. */
+export function routingOnDevice(roadData: RoadData): DeviceRouting {
+  const graphOf = graphKeeper(roadData);
+  let serverDownUntil = 0;
+
+  function plannerFor(from: Wgs84, to: Wgs84, request: RouteRequest) {
+    const area = new TripArea(from, to);
+    return area.straightM <= FURTHEST_TRIP_M
+      ? new TripPlanner(area, request, new RoadsInHand(roadData), graphOf)
+      : null;
+  }
+
+  return {
+    async settledRoutes(from, to, request) {
+      const planner = plannerFor(from, to, request);
+      return (await planner?.settleOnStored())
+        ? routesOf(planner!.plan!)
+        : null;
+    },
+
+    async routes(from, to, request) {
+      const planner = plannerFor(from, to, request);
+      if (!planner) {
+        throw new ServiceError('tooFar');
+      }
+      if (!(await planner.settleOnStored())) {
+        const makesDo = !!planner.plan && Date.now() < serverDownUntil;
+        await planner.widen(!request.storedOnly && !makesDo);
+      }
+      const {plan, failure, hasGaps} = planner;
+      if (failure && failure !== 'offline') {
+        serverDownUntil = Date.now() + SERVER_DOWN_FOR_MS;
+      }
+      if (!plan) {
+        throw new ServiceError(failure ?? (hasGaps ? 'offline' : 'noRoute'));
+      }
+      return routesOf(plan);
+    },
+  };
+}
