@@ -38,16 +38,11 @@ export const favoritesAtom = atom(get =>
   get(placesAtom).filter(({kind}) => kind === 'favorite'),
 );
 
-/** Every destination that guidance started for, latest first. */
-export const historyAtom = storedAtom(
+/** The destinations that guidance started for, latest first. */
+export const recentsAtom = storedAtom(
   'recents',
   z.array(destinationSchema),
   [],
-);
-
-/** The history without what is listed as a saved place anyway. */
-export const recentsAtom = atom(get =>
-  get(historyAtom).filter(recent => !savedAt(get(placesAtom), recent)),
 );
 
 export const noteRecentAtom = atom(
@@ -55,7 +50,7 @@ export const noteRecentAtom = atom(
   (get, set, destination: Destination) => {
     // A saved place has its own row, and must not come back here once it is deleted.
     if (!savedAt(get(placesAtom), destination)) {
-      set(historyAtom, history => withRecent(history, destination));
+      set(recentsAtom, recents => withRecent(recents, destination));
     }
   },
 );

@@ -4,7 +4,7 @@ import {ANCHORS, type Anchor} from '@/models/Place';
 export type Link =
   | {kind: 'hud' | 'demo'}
   | {kind: 'anchor'; anchor: Anchor}
-  | {kind: 'point'; lat: number; lon: number; name: string | null}
+  | {kind: 'point'; lat: number; lon: number; name?: string}
   | {kind: 'share'; text: string}
   | {kind: 'bad'; fault: 'unknown' | 'destination'}
   /** It only opens the app, or a screen of the browser build. */
@@ -22,7 +22,7 @@ function driveLink(query: URLSearchParams): Link {
   }
   const [, lat, lon] = (POINT.exec(to) ?? []).map(Number);
   return isOnEarth(lat, lon)
-    ? {kind: 'point', lat, lon, name: query.get('name')?.trim() || null}
+    ? {kind: 'point', lat, lon, name: query.get('name')?.trim() || undefined}
     : {kind: 'bad', fault: 'destination'};
 }
 

@@ -13,6 +13,7 @@ import type {Anchor} from '@/models/Place';
 import {navigationRef} from '@/navigation/navigationRef';
 
 import type {Link} from './parseLink';
+import {hudTakesShares, pinnedDestination, readShare} from './sharedPlace';
 
 /** Returns the function that carries out a link, a shortcut or a share. */
 export function useIncoming(): (link: Link) => void {
@@ -40,17 +41,20 @@ export function useIncoming(): (link: Link) => void {
     );
   };
 
+  const openShare = (text: string): unknown => {
+    const share = hudTakesShares(store) ? readShare(store, text) : null;
+    return share?.kind === 'point'
+      ? startDrive({kind: 'guided', destination: pinnedDestination(t, share)})
+      : navigationRef.dispatch(StackActions.push('SharedPlace', {text}));
+  };
+
   return link =>
     match(link)
       .with({kind: 'hud'}, openHud)
       .with({kind: 'demo'}, () => startDrive({kind: 'demo'}))
       .with({kind: 'anchor'}, ({anchor}) => driveTo(anchor))
-      .with({kind: 'point'}, ({lat, lon, name}) =>
-        goTo({lat, lon, label: name ?? t('pin'), address: ''}),
-      )
-      .with({kind: 'share'}, ({text}) =>
-        navigationRef.dispatch(StackActions.push('SharedPlace', {text})),
-      )
+      .with({kind: 'point'}, point => goTo(pinnedDestination(t, point)))
+      .with({kind: 'share'}, ({text}) => openShare(text))
       .with({kind: 'bad'}, ({fault}) => tell(t(`link.${fault}`)))
       .with({kind: 'none'}, () => undefined)
       .exhaustive();

@@ -12,7 +12,7 @@ import {usePlaceNames} from './usePlaceNames';
 
 /** Each returns false if the disk refused, which the storage toast has then said. */
 export interface PlaceEdits {
-  save(kind: PlaceKind, destination: Destination): boolean;
+  save(kind: PlaceKind, destination: Destination): Place | false;
   update(place: Place): boolean;
   remove(place: Place): boolean;
   move(place: Place, index: number): boolean;
@@ -42,11 +42,11 @@ export function usePlaceEdits(): PlaceEdits {
       save(kind, destination) {
         const saving = withSaved(places(), kind, destination, nanoid());
         if (saving.changed) {
-          return commit(saving.places, t(`saved.${kind}`));
+          return commit(saving.places, t(`saved.${kind}`)) && saving.place;
         }
         const name = named(saving.place).label;
         store.set(toastAtom, {message: t('alreadySaved', {name})});
-        return true;
+        return saving.place;
       },
       update: place =>
         commit(

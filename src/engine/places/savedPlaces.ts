@@ -1,3 +1,4 @@
+import type {StoredPosition} from '@/engine/geo/coordinate';
 import {metresBetween} from '@/engine/geo/measure';
 import type {Destination, Place, PlaceKind} from '@/models/Place';
 
@@ -5,6 +6,8 @@ import type {Destination, Place, PlaceKind} from '@/models/Place';
 const SAME_PIN_M = 5;
 /** Sources disagree by this much on where one named place is. */
 const SAME_NAME_M = 60;
+/** A pin moved further than this has left its address behind. */
+const SAME_ADDRESS_M = 300;
 export const MAX_RECENTS = 20;
 
 const RANK: Record<PlaceKind, number> = {home: 0, work: 1, favorite: 2};
@@ -78,6 +81,16 @@ export function withSaved(
   const others = places.filter(p => p.kind !== kind && p !== promoted);
   return {places: [...others, place], place, changed: true};
 }
+
+export const withPinAt = (place: Place, {lat, lon}: StoredPosition): Place => ({
+  ...place,
+  lat,
+  lon,
+  address:
+    metresBetween(place.lat, place.lon, lat, lon) > SAME_ADDRESS_M
+      ? ''
+      : place.address,
+});
 
 /** Moves a favourite to `index` among the favourites. Those that keep their number are untouched. */
 export function withMoved(places: Place[], id: string, index: number): Place[] {

@@ -1,0 +1,64 @@
+import type {LucideIcon} from 'lucide-react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {Label} from '@/components/Label';
+import {Tappable} from '@/components/Tappable';
+import {useColors} from '@/hooks/useColors';
+
+/** A place in a long list. Its text is cut at two lines, and may mark what a search matched. */
+export function PlaceRow({
+  icon: Icon,
+  title,
+  parts = [{text: title, matched: false}],
+  detail,
+  distance,
+  end,
+  onPress,
+  onLongPress,
+}: {
+  icon?: LucideIcon;
+  title: string;
+  parts?: {text: string; matched: boolean}[];
+  detail?: string;
+  distance?: string;
+  end?: ReactNode;
+  onPress: () => void;
+  onLongPress?: () => void;
+}): ReactElement {
+  const colors = useColors();
+  return (
+    <View className="flex-row items-center border-b border-line pl-5 pr-2">
+      <Tappable
+        label={[title, detail, distance].filter(Boolean).join(', ')}
+        className="min-h-16 flex-1 flex-row items-center gap-3.5 py-2.5"
+        onPress={onPress}
+        onLongPress={onLongPress}>
+        {Icon && <Icon size={20} color={colors.faint} />}
+        <View className="flex-1 gap-0.5">
+          <Label numberOfLines={2} className="text-[17px]">
+            {parts.map(({text, matched}, index) =>
+              matched ? (
+                <Label
+                  key={index}
+                  weight="bold"
+                  className="text-[17px] text-accent">
+                  {text}
+                </Label>
+              ) : (
+                text
+              ),
+            )}
+          </Label>
+          {!!detail && (
+            <Label numberOfLines={2} className="text-sm text-muted">
+              {detail}
+            </Label>
+          )}
+        </View>
+        {!!distance && <Label className="text-sm text-muted">{distance}</Label>}
+      </Tappable>
+      <View className="min-w-11 flex-row">{end}</View>
+    </View>
+  );
+}

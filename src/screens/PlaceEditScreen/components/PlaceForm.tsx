@@ -1,0 +1,66 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button} from '@/components/Button';
+import {Label} from '@/components/Label';
+import {Page} from '@/components/Page';
+import {TextField} from '@/components/TextField';
+import {ConfirmSheet} from '@/modals/ConfirmSheet';
+import {MAX_LABEL_LENGTH, type Place} from '@/models/Place';
+
+import {usePlaceForm} from '../usePlaceForm';
+import {PinEditor} from './PinEditor';
+
+export function PlaceForm({place}: {place: Place}): ReactElement {
+  const {t} = useTranslation(['places', 'common']);
+  const form = usePlaceForm(place);
+  return (
+    <Page
+      title={t(place.kind === 'favorite' ? 'edit.title' : `kind.${place.kind}`)}
+      footer={
+        <>
+          <Button
+            look="danger"
+            title={t('common:delete')}
+            className="flex-1"
+            onPress={form.remove}
+          />
+          <Button
+            title={t('common:save')}
+            className="flex-1"
+            onPress={form.save}
+          />
+        </>
+      }>
+      <View className="gap-2 px-5 pb-4 pt-1">
+        <TextField
+          label={t('edit.name')}
+          defaultValue={place.label}
+          error={
+            form.fault
+              ? t(`edit.${form.fault}`, {max: MAX_LABEL_LENGTH})
+              : undefined
+          }
+          selectTextOnFocus
+          returnKeyType="done"
+          onChangeText={form.setLabel}
+        />
+        {!!place.address && (
+          <Label className="text-sm text-muted">{place.address}</Label>
+        )}
+      </View>
+      <PinEditor pin={form.pin} movedM={form.movedM} onMove={form.setPin} />
+      <ConfirmSheet
+        danger
+        visible={form.leaving}
+        title={t('edit.discardTitle')}
+        message={t('edit.discardMessage')}
+        confirm={t('edit.discard')}
+        decline={t('edit.keep')}
+        onConfirm={form.discard}
+        onClose={form.stay}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,62 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {EmptyState} from '@/components/EmptyState';
+import {MapCredit} from '@/components/MapCredit';
+import type {SearchRow} from '@/engine/places/searchRows';
+
+import type {Search} from '../useSearch';
+import {ResultRow} from './ResultRow';
+import {RowScroller} from './RowScroller';
+import {ShortLinkRow} from './ShortLinkRow';
+
+export function ResultList({
+  search: {input, rows, found, centre, field},
+  starred,
+  onChoose,
+}: {
+  search: Search;
+  starred: boolean;
+  onChoose: (row: SearchRow) => void;
+}): ReactElement {
+  const {t} = useTranslation(['search', 'places']);
+  return (
+    <RowScroller>
+      {input?.kind === 'short-link' && (
+        <ShortLinkRow
+          key={input.url}
+          link={input}
+          onChoose={onChoose}
+          onQuery={field.fill}
+        />
+      )}
+      {input?.kind === 'none' && (
+        <EmptyState
+          icon={MapPinOff}
+          title={t('places:share.noneTitle')}
+          message={t(`places:share.none.${input.reason}`)}
+        />
+      )}
+      {rows.map((row, index) => (
+        <ResultRow
+          key={index}
+          row={row}
+          query={input?.kind === 'query' ? input.query : undefined}
+          from={centre.here}
+          starred={starred}
+          onChoose={onChoose}
+        />
+      ))}
+      {found.results.length > 0 && <MapCredit />}
+      {found.answered && rows.length === 0 && (
+        <EmptyState
+          icon={SearchX}
+          title={t('nothing.title')}
+          message={t('nothing.message')}
+        />
+      )}
+    </RowScroller>
+  );
+}

@@ -1,0 +1,69 @@
+import {useAtomValue} from 'jotai';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {placesAtom} from '@/atoms/places';
+import {IconButton} from '@/components/IconButton';
+import {PlaceRow} from '@/components/places/PlaceRow';
+import {PLACE_ICONS} from '@/components/places/placeIcons';
+import {type Wgs84, positionOf} from '@/engine/geo/coordinate';
+import {distanceM} from '@/engine/geo/measure';
+import {savedAt} from '@/engine/places/savedPlaces';
+import type {SearchRow} from '@/engine/places/searchRows';
+import {highlight} from '@/engine/search/highlight';
+import {useFormat} from '@/hooks/useFormat';
+import {usePlaceEdits} from '@/hooks/usePlaceEdits';
+
+const ICONS = {...PLACE_ICONS, favorite: MapPin, recent: Clock, result: MapPin};
+
+export function ResultRow({
+  row,
+  query,
+  from,
+  starred,
+  onChoose,
+}: {
+  row: SearchRow;
+  query?: string;
+  from: Wgs84 | null;
+  /** Whether the row ends in a star. */
+  starred: boolean;
+  onChoose: (row: SearchRow) => void;
+}): ReactElement {
+  const {t} = useTranslation('search');
+  const format = useFormat();
+  const edits = usePlaceEdits();
+  const {source, destination} = row;
+  const saved = savedAt(useAtomValue(placesAtom), destination);
+  const anchor = saved?.kind !== 'favorite' && saved?.kind;
+  return (
+    <PlaceRow
+      icon={ICONS[anchor || source]}
+      title={destination.label}
+      parts={query ? highlight(destination.label, query) : undefined}
+      detail={destination.address}
+      distance={
+        from
+          ? format.distance(distanceM(from, positionOf(destination))).text
+          : undefined
+      }
+      onPress={() => onChoose(row)}
+      end={
+        starred &&
+        !anchor && (
+          <IconButton
+            icon={PLACE_ICONS.favorite}
+            label={t(saved ? 'unstar' : 'star', {name: destination.label})}
+            tone={saved ? 'accent' : 'faint'}
+            filled={!!saved}
+            onPress={() =>
+              saved ? edits.remove(saved) : edits.save('favorite', destination)
+            }
+          />
+        )
+      }
+    />
+  );
+}

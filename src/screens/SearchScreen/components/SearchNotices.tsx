@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Linking, Platform} from 'react-native';
+
+import {Notice} from '@/components/Notice';
+
+import type {Search} from '../useSearch';
+
+/** Whatever stands between the driver and an answer, each with its way forward. */
+export function SearchNotices({
+  search: {listening, centre, found},
+  onListen,
+  onType,
+}: {
+  search: Search;
+  onListen: () => void;
+  onType: () => void;
+}): ReactElement {
+  const {t} = useTranslation(['search', 'places', 'common']);
+  const {state} = listening;
+  const typing = {label: t('voice.type'), onPress: onType};
+  const afterVoice = {
+    silence: {label: t('common:retry'), onPress: onListen},
+    offline: typing,
+    unavailable: typing,
+    denied:
+      Platform.OS === 'web'
+        ? typing
+        : {
+            label: t('common:openSettings'),
+            onPress: () => Linking.openSettings(),
+          },
+  };
+  return (
+    <>
+      {state !== 'idle' && state !== 'listening' && (
+        <Notice message={t(`voice.${state}`)} action={afterVoice[state]} />
+      )}
+      {!centre.near &&
+        (centre.waiting ? (
+          <Notice tone="info" message={t('places:position.finding')} />
+        ) : (
+          <Notice
+            tone="info"
+            message={t('noPosition')}
+            action={{label: t('locate'), onPress: centre.locate}}
+          />
+        ))}
+      {found.failure && (
+        <Notice
+          message={t(found.failure === 'offline' ? 'offline' : 'noAnswer')}
+          action={{label: t('common:retry'), onPress: found.retry}}
+        />
+      )}
+    </>
+  );
+}

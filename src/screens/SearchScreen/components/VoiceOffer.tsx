@@ -1,0 +1,81 @@
+import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {localeAtom, settingsAtom} from '@/atoms/settings';
+import {Button} from '@/components/Button';
+import {Label} from '@/components/Label';
+import {ProgressBar} from '@/components/ProgressBar';
+import {useServices} from '@/hooks/useServices';
+import type {Destination} from '@/models/Place';
+
+const CHOSEN_AFTER_S = 5;
+
+/** Speaks the first result, and chooses it unless it is cancelled in time. */
+export function VoiceOffer({
+  destination: {label, address},
+  onChoose,
+  onCancel,
+}: {
+  destination: Destination;
+  onChoose: () => void;
+  onCancel: () => void;
+}): ReactElement {
+  const {t} = useTranslation(['search', 'common']);
+  const services = useServices();
+  const [seconds, setSeconds] = useState(CHOSEN_AFTER_S);
+  const choose = useEffectEvent(onChoose);
+
+  const sentence = t('voice.found', {name: label});
+  useEffect(() => {
+    const {store} = services;
+    const {voice, voiceVolume} = store.get(settingsAtom);
+    let speaking = voice;
+    if (voice) {
+      void services.voice
+        .say(sentence, store.get(localeAtom), voiceVolume)
+        .then(() => (speaking = false));
+    }
+    return () => {
+      if (speaking) {
+        services.voice.stop();
+      }
+    };
+  }, [services, sentence]);
+
+  useEffect(() => {
+    const ticks = setInterval(() => setSeconds(left => left - 1), 1000);
+    const timer = setTimeout(() => choose(), CHOSEN_AFTER_S * 1000);
+    return () => {
+      clearInterval(ticks);
+      clearTimeout(timer);
+    };
+  }, []);
+
+  const countdown = t('voice.choosing', {seconds: Math.max(1, seconds)});
+  return (
+    <View className="gap-3 border-t border-line px-5 py-4">
+      <View>
+        <Label weight="bold" numberOfLines={2} className="text-xl">
+          {label}
+        </Label>
+        {!!address && (
+          <Label numberOfLines={1} className="text-sm text-muted">
+            {address}
+          </Label>
+        )}
+      </View>
+      <ProgressBar label={countdown} fraction={seconds / CHOSEN_AFTER_S} />
+      <Label className="text-sm text-muted">{countdown}</Label>
+      <View className="flex-row gap-3">
+        <Button
+          look="secondary"
+          title={t('common:cancel')}
+          className="flex-1"
+          onPress={onCancel}
+        />
+        <Button title={t('voice.now')} className="flex-1" onPress={onChoose} />
+      </View>
+    </View>
+  );
+}

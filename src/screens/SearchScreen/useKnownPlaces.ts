@@ -1,0 +1,40 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useAtomValue, useStore} from 'jotai';
+import {useCallback, useMemo, useState} from 'react';
+
+import {placesAtom, recentsAtom} from '@/atoms/places';
+import {savedAt} from '@/engine/places/savedPlaces';
+import type {SearchRow} from '@/engine/places/searchRows';
+import {usePlaceNames} from '@/hooks/usePlaceNames';
+
+/**
+ * The saved places, then the recent ones. The saved are read anew only with a new
+ * query or on coming back, so that no row jumps away from the star just tapped.
+ */
+export function useKnownPlaces(query: string): SearchRow[] {
+  const store = useStore();
+  const named = usePlaceNames();
+  const recents = useAtomValue(recentsAtom);
+  const [{places, readFor}, setRead] = useState(() => ({
+    places: store.get(placesAtom),
+    readFor: query,
+  }));
+  if (readFor !== query) {
+    setRead({places: store.get(placesAtom), readFor: query});
+  }
+  useFocusEffect(
+    useCallback(
+      () => setRead(read => ({...read, places: store.get(placesAtom)})),
+      [store],
+    ),
+  );
+  return useMemo(
+    () => [
+      ...places.map(place => ({source: place.kind, destination: named(place)})),
+      ...recents
+        .filter(recent => !savedAt(places, recent))
+        .map(destination => ({source: 'recent' as const, destination})),
+    ],
+    [places, recents, named],
+  );
+}

@@ -1,0 +1,60 @@
+import {keepPreviousData, skipToken, useQuery} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Wgs84} from '@/engine/geo/coordinate';
+import {useServices} from '@/hooks/useServices';
+import type {SearchResult} from '@/models/Place';
+import {type ServiceFailure, failureOf} from '@/services/ServiceError';
+
+export interface PlaceResults {
+  /** The last answer, which stays while the next is awaited. */
+  results: SearchResult[];
+  /** The results are those of this very query. */
+  answered: boolean;
+  searching: boolean;
+  failure: ServiceFailure | null;
+  retry: () => void;
+}
+
+const NO_RESULTS: SearchResult[] = [];
+
+/** Each query has its own key, so a late reply never replaces a newer one. */
+export function usePlaceResults(
+  query: string | null,
+  near: Wgs84 | null,
+): PlaceResults {
+  const services = useServices();
+  const {language} = useTranslation().i18n;
+  const asks = query !== null && near !== null;
+  const {data, error, isFetching, isPlaceholderData, refetch} = useQuery({
+    queryKey: ['search', query, near, language],
+    queryFn: asks ? () => services.placeSearch.search(query, near) : skipToken,
+    placeholderData: keepPreviousData,
+    initialData: asks ? undefined : NO_RESULTS,
+  });
+
+  useEffect(() => {
+    if (near) {
+      services.placeSearch.prepare(near);
+    }
+  }, [services, near]);
+
+  useEffect(() => {
+    if (asks) {
+      const subscriptions = [
+        services.placeSearch.onMorePlaces(() => refetch()),
+        services.network.onChange(online => online && refetch()),
+      ];
+      return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    }
+  }, [services, asks, refetch]);
+
+  return {
+    results: data ?? NO_RESULTS,
+    answered: asks && !!data && !isPlaceholderData,
+    searching: isFetching,
+    failure: error && !isFetching ? failureOf(error) : null,
+    retry: () => refetch(),
+  };
+}

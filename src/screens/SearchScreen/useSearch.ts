@@ -1,0 +1,112 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {localeAtom} from '@/atoms/settings';
+import {pinnedDestination, readShare} from '@/deeplink/sharedPlace';
+import {
+  type SearchRow,
+  knownMatches,
+  namedBy,
+  withResults,
+} from '@/engine/places/searchRows';
+import {
+  type VoiceCommand,
+  readVoiceCommand,
+} from '@/engine/places/voiceCommand';
+import {isLongEnough} from '@/engine/search/query';
+import type {Share} from '@/engine/shares/Share';
+import {useServices} from '@/hooks/useServices';
+
+import {useKnownPlaces} from './useKnownPlaces';
+import {type Listening, useListening} from './useListening';
+import {type PlaceResults, usePlaceResults} from './usePlaceResults';
+import {type SearchCentre, useSearchCentre} from './useSearchCentre';
+import {type SearchText, useSearchText} from './useSearchText';
+
+export interface Search {
+  field: SearchText;
+  centre: SearchCentre;
+  listening: Listening;
+  found: PlaceResults;
+  known: SearchRow[];
+  /** What the text is: a name, a position, a link, or nothing of use. Null while too short. */
+  input: Share | null;
+  rows: SearchRow[];
+  /** What was said, until the driver takes over by touch. */
+  spoken: VoiceCommand | null;
+  /** The place that was asked for by voice, once it is found. */
+  offered: SearchRow | undefined;
+  endVoice: () => void;
+}
+
+export function useSearch(initialText: string): Search {
+  const {t} = useTranslation('places');
+  const {store} = useServices();
+  const field = useSearchText(initialText);
+  const centre = useSearchCentre();
+  const known = useKnownPlaces(field.settled);
+  const [spoken, setSpoken] = useState<VoiceCommand | null>(null);
+  const [byVoice, setByVoice] = useState<string>();
+
+  const listening = useListening((text, final) => {
+    const command = final
+      ? readVoiceCommand(text, store.get(localeAtom))
+      : null;
+    const named = command && namedBy(known, command);
+    const words =
+      named?.destination.label ??
+      (command?.kind === 'query' ? command.query : text);
+    field.fill(words);
+    setByVoice(words);
+    setSpoken(command);
+  });
+
+  const hearing = listening.state === 'listening';
+  const input = useMemo(
+    () =>
+      !hearing && isLongEnough(field.settled)
+        ? readShare(store, field.settled)
+        : null,
+    [store, hearing, field.settled],
+  );
+  const named = useMemo(
+    () => (spoken ? namedBy(known, spoken) : undefined),
+    [known, spoken],
+  );
+  const query = input?.kind === 'query' ? input.query : null;
+  const needsSearch = !named && spoken?.kind !== 'anchor';
+  const found = usePlaceResults(needsSearch ? query : null, centre.near);
+
+  // A spoken street means the street, and not a saved place that lies on it.
+  const byAddress = byVoice !== field.settled;
+  const matches = useMemo(
+    () =>
+      query === null ? [] : knownMatches(known, query, centre.near, byAddress),
+    [known, query, centre.near, byAddress],
+  );
+  const rows = useMemo((): SearchRow[] => {
+    if (named) {
+      return [named];
+    }
+    return input?.kind === 'point'
+      ? [{source: 'result', destination: pinnedDestination(t, input)}]
+      : withResults(matches, found.results);
+  }, [named, input, matches, found.results, t]);
+
+  const complete = named || matches.length > 0 || found.answered;
+  return {
+    field,
+    centre,
+    listening,
+    found,
+    known,
+    input,
+    rows,
+    spoken,
+    offered: spoken && complete && (named || needsSearch) ? rows[0] : undefined,
+    endVoice() {
+      setSpoken(null);
+      listening.stop();
+    },
+  };
+}
