@@ -10,7 +10,8 @@ import {
 } from '@/engine/scene/camera';
 import type {SceneCell} from '@/engine/scene/cellMeshes';
 import type {Mesh} from '@/engine/scene/mesh';
-import {RouteRibbon} from '@/engine/scene/routeMesh';
+import {meshOfRoute} from '@/engine/scene/routeMesh';
+import {RouteLine} from '@/engine/steps/RouteLine';
 
 import type {Painter, Uploaded} from './Painter';
 import type {MapTints} from './mapTints';
@@ -34,7 +35,7 @@ export class MapScene {
   private roads: Placed[] = [];
   private buildings: Placed[] = [];
   private parked = false;
-  private ribbon: RouteRibbon | null = null;
+  private line: RouteLine | null = null;
   private route: Uploaded | null = null;
   private glide: {
     from: Shot;
@@ -78,7 +79,7 @@ export class MapScene {
       last &&
       !car.moving &&
       this.parked &&
-      line === this.ribbon?.line &&
+      line === this.line?.points &&
       distanceM(last.target, to.target) < PARKED_DRIFT_M
     ) {
       return false;
@@ -86,17 +87,17 @@ export class MapScene {
     this.parked = !car.moving;
     const frame = frameAt(to.target);
     this.glide = {from: this.shotAt(now) ?? to, to, startedAt: now, frame};
-    if (line !== this.ribbon?.line) {
-      this.ribbon = line ? new RouteRibbon(line) : null;
+    if (line !== this.line?.points) {
+      this.line = line ? new RouteLine(line) : null;
     }
     if (this.route) {
       this.painter.release(this.route);
     }
     const widthM = to.rangeM * ROUTE_WIDTH_PER_RANGE;
     this.route =
-      this.ribbon &&
+      this.line &&
       this.painter.upload(
-        this.ribbon.meshFrom(guidance?.alongM ?? 0, frame, widthM),
+        meshOfRoute(this.line, guidance?.alongM ?? 0, frame, widthM),
       );
     this.place();
     return true;

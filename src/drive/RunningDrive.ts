@@ -1,0 +1,189 @@
+import {match} from 'ts-pattern';
+
+import {
+  breakClockAtom,
+  driveHasProAtom,
+  driveViewAtom,
+  unfinishedGuidanceAtom,
+} from '@/atoms/drive';
+import {activeProfileAtom} from '@/atoms/profiles';
+import {settingsAtom} from '@/atoms/settings';
+import {saveTripAtom, tripLogAtom} from '@/atoms/trips';
+import {DriveEngine} from '@/engine/drive/DriveEngine';
+import type {DriveEffect, DriveInput} from '@/engine/drive/DriveEvent';
+import {BLANK_VIEW} from '@/engine/drive/DriveView';
+import type {RouteAsk} from '@/engine/guidance/GuidanceEffect';
+import {failureOf} from '@/services/ServiceError';
+import type {Services} from '@/services/Services';
+import type {Unsubscribe} from '@/services/Unsubscribe';
+
+import {Notices} from './Notices';
+import {Roads} from './Roads';
+import {Scenery} from './Scenery';
+import {Speaker} from './Speaker';
+import type {World} from './World';
+import {driveConfig} from './driveConfig';
+import {watchAdapter} from './watchAdapter';
+
+const NOTE_GUIDANCE_EVERY_MS = 60_000;
+
+/** Feeds the engine from one world, carries out its effects, and publishes its view. */
+export class RunningDrive {
+  private readonly engine: DriveEngine;
+  private readonly notices: Notices;
+  private readonly speaker: Speaker;
+  private readonly roads: Roads;
+  private readonly scenery: Scenery;
+  private readonly subscriptions: Unsubscribe[];
+  private closed = false;
+
+  constructor(
+    private readonly services: Services,
+    readonly world: World,
+    onEnd: () => void,
+  ) {
+    const {store} = services;
+    this.engine = new DriveEngine(
+      driveConfig(services, world.real),
+      world.real
+        ? {
+            trip: store.get(tripLogAtom).recover(Date.now()),
+            breakClock: store.get(breakClockAtom),
+          }
+        : {},
+    );
+    this.notices = new Notices(store);
+    this.speaker = new Speaker(services, this.notices);
+    this.roads = new Roads(world, this.notices, roads =>
+      this.send({type: 'roads', roads}),
+    );
+    this.scenery = new Scenery(store, world);
+    const configure = (): void =>
+      this.send({type: 'config', config: driveConfig(services, world.real)});
+    this.subscriptions = [
+      store.sub(settingsAtom, configure),
+      store.sub(activeProfileAtom, configure),
+      store.sub(driveHasProAtom, () => {
+        configure();
+        this.roads.startDownloading();
+      }),
+      services.voice.onInterruption(active =>
+        this.send({type: 'call', active}),
+      ),
+      ...(world.real
+        ? [
+            this.watchNetwork(),
+            watchAdapter(services, sample => this.send({type: 'obd', sample})),
+          ]
+        : []),
+      world.run({
+        onFix: fix => this.send({type: 'fix', fix}),
+        onTick: () => this.tick(),
+        onEnd,
+      }),
+    ];
+  }
+
+  send(input: DriveInput): void {
+    if (this.closed) {
+      return;
+    }
+    const effects = this.engine.handle({...input, at: Date.now()});
+    this.services.store.set(driveViewAtom, this.engine.view);
+    effects.forEach(effect => this.carryOut(effect));
+  }
+
+  close(): void {
+    this.send({type: 'endGuidance'});
+    this.send({type: 'endTrip'});
+    this.closed = true;
+    this.noteGuidance();
+    this.subscriptions.forEach(unsubscribe => unsubscribe());
+    [this.roads, this.scenery, this.speaker, this.notices].forEach(part =>
+      part.close(),
+    );
+    this.services.store.set(driveViewAtom, BLANK_VIEW);
+  }
+
+  private get mayDownload(): boolean {
+    return this.services.store.get(driveHasProAtom);
+  }
+
+  private tick(): void {
+    this.send({type: 'tick'});
+    const {car, guidance} = this.engine.view;
+    if (car) {
+      this.scenery.follow(car.position, car.speedMs ?? 0, this.mayDownload);
+    }
+    if (guidance?.state !== 'finding' && guidance?.state !== 'rerouting') {
+      this.notices.set('route', null);
+    }
+    this.roads.followRoute(guidance);
+    this.noteGuidance();
+  }
+
+  private carryOut(effect: DriveEffect): void {
+    const {store, voice} = this.services;
+    match(effect)
+      .with({type: 'say'}, ({text, prompt}) => this.speaker.say(text, prompt))
+      .with({type: 'hush'}, () => voice.stop())
+      .with({type: 'tone'}, ({tone}) => voice.play(tone))
+      .with({type: 'saveTrip'}, ({trip}) => store.set(saveTripAtom, trip))
+      .with({type: 'saveBreakClock'}, ({clock}) =>
+        store.set(breakClockAtom, clock),
+      )
+      .with({type: 'loadRoads'}, wanted =>
+        this.roads.load(wanted, this.mayDownload),
+      )
+      .with({type: 'askRoute'}, ask => this.findRoute(ask))
+      .exhaustive();
+  }
+
+  private async findRoute({
+    requestId,
+    from,
+    to,
+    headingDeg,
+    avoidTolls,
+    avoidHighways,
+  }: RouteAsk): Promise<void> {
+    let answer: DriveInput;
+    try {
+      const options = {avoidTolls, avoidHighways, headingDeg, quick: true};
+      const [route] = await this.world.routing.routes(from, to, options);
+      this.notices.set('route', null);
+      answer = {type: 'routeFound', requestId, route};
+    } catch (error) {
+      this.notices.set('route', failureOf(error));
+      answer = {type: 'routeFailed', requestId};
+    }
+    this.send(answer);
+  }
+
+  private watchNetwork(): Unsubscribe {
+    const {network} = this.services;
+    const note = (online: boolean): void =>
+      this.notices.set('network', online ? null : 'offline');
+    note(network.isOnline());
+    return network.onChange(note);
+  }
+
+  /** Stores where guidance leads, so that a killed app can offer to resume it. */
+  private noteGuidance(): void {
+    if (!this.world.real) {
+      return;
+    }
+    const {store} = this.services;
+    const {guidance} = this.engine.view;
+    const noted = store.get(unfinishedGuidanceAtom);
+    const destination =
+      guidance?.state === 'arrived' ? undefined : guidance?.destination;
+    const at = Date.now();
+    if (
+      destination !== noted?.destination ||
+      (noted && at - noted.at > NOTE_GUIDANCE_EVERY_MS)
+    ) {
+      store.set(unfinishedGuidanceAtom, destination ? {destination, at} : null);
+    }
+  }
+}

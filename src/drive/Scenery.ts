@@ -1,0 +1,52 @@
+import {sceneryAtom} from '@/atoms/drive';
+import {settingsAtom} from '@/atoms/settings';
+import type {Wgs84} from '@/engine/geo/coordinate';
+import {keysAround} from '@/engine/roads/grid';
+import type {Store} from '@/services/Services';
+
+import {CellFeed} from './CellFeed';
+import type {World} from './World';
+
+const ROADS_WITHIN_M = 700;
+const BUILDINGS_WITHIN_M = 400;
+/** At this speed the car is past a square of buildings before it has downloaded. */
+const TOO_FAST_FOR_BUILDINGS_MS = 22;
+
+/** Supplies the 3D map with the cells around the car. */
+export class Scenery {
+  private readonly roads: CellFeed<'roads'>;
+  private readonly buildings: CellFeed<'buildings'>;
+
+  constructor(
+    private readonly store: Store,
+    {roadData}: World,
+  ) {
+    this.roads = new CellFeed(roadData, 'roads', {
+      onCells: roads =>
+        store.set(sceneryAtom, scenery => ({...scenery, roads})),
+    });
+    this.buildings = new CellFeed(roadData, 'buildings', {
+      onCells: buildings =>
+        store.set(sceneryAtom, scenery => ({...scenery, buildings})),
+    });
+  }
+
+  follow(position: Wgs84, speedMs: number, mayDownload: boolean): void {
+    const {mapMode, hudRole} = this.store.get(settingsAtom);
+    const shown = mapMode !== 'off' && hudRole !== 'speed';
+    this.roads.want(
+      shown ? keysAround('roads', position, ROADS_WITHIN_M) : [],
+      null,
+    );
+    this.buildings.want(
+      shown ? keysAround('buildings', position, BUILDINGS_WITHIN_M) : [],
+      mayDownload && speedMs < TOO_FAST_FOR_BUILDINGS_MS ? 'scenery' : null,
+    );
+  }
+
+  close(): void {
+    this.roads.close();
+    this.buildings.close();
+    this.store.set(sceneryAtom, {roads: [], buildings: []});
+  }
+}

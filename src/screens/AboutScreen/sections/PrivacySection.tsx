@@ -1,0 +1,24 @@
+import {useAtomValue} from 'jotai';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {settingsAtom} from '@/atoms/settings';
+import {ListRow} from '@/components/ListRow';
+
+const RECIPIENTS = ['us', 'roads', 'apple', 'links', 'speech'] as const;
+
+export function PrivacySection(): ReactElement {
+  const {t} = useTranslation('settings');
+  const server = new URL(useAtomValue(settingsAtom).roadServerUrl).host;
+  return (
+    <>
+      {RECIPIENTS.map(to => (
+        <ListRow
+          key={to}
+          title={t(`privacy.${to}.title`)}
+          detail={t(`privacy.${to}.detail`, {server})}
+        />
+      ))}
+    </>
+  );
+}
