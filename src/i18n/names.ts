@@ -1,50 +1,53 @@
 import type {Locale} from '@/models/Language';
 import type {Names} from '@/models/Route';
 
-const CJK = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
 const HAN = /[\u3400-\u9fff]/;
+const JAPANESE = /[\u3040-\u30ff\u3400-\u9fff]/;
+const HANGUL = /[\uac00-\ud7af]/;
+/** Anything beyond the Latin alphabets, digits and punctuation. */
+const NOT_LATIN = /[^\s!-\u036f\u1e00-\u214f]/;
 
-/**
- * A CJK name followed by its Latin one, as in "彌敦道 Nathan Road" or
- * "明治通り (Meiji-dori)". The Latin half needs a lower-case word, which keeps
- * "台北 101" and "国贸 CBD" whole.
- */
-const BILINGUAL =
-  /^(.*[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af][)）]?)\s*[\s/(（]\s*((?=.*[a-z]{2})[ -\u024f’]+?)[)）]?$/;
-
-/** The map's tags to try for each Chinese locale, before `name:zh`. */
-const SCRIPT_TAG: Partial<Record<Locale, string>> = {
-  'zh-Hans': 'zh-Hans',
-  'zh-Hant': 'zh-Hant',
-  'zh-HK': 'zh-Hant',
+/** What each language reads besides Latin letters. */
+const OWN_SCRIPT: Partial<Record<Locale, RegExp>> = {
+  'zh-Hans': HAN,
+  'zh-Hant': HAN,
+  'zh-HK': HAN,
+  ja: JAPANESE,
+  ko: HANGUL,
 };
 
+/**
+ * A name followed by its Latin one, as in "彌敦道 Nathan Road" or "明治通り
+ * (Meiji-dori)". The Latin half needs lower case, which keeps "台北 101" and
+ * "国贸 CBD" whole.
+ */
+const BILINGUAL =
+  /^(.*[\u3040-\ud7af][)）]?)(?:\s*[(（](.*[a-z]{2}[ -\u024f’]*)[)）]|[\s/]+((?=.*[a-z]{2})[ -\u024f’]+))$/;
+
+export const canRead = (name: string, locale: Locale): boolean =>
+  !NOT_LATIN.test(name) || !!OWN_SCRIPT[locale]?.test(name);
+
 function halfFor(name: string, locale: Locale): string {
-  const halves = CJK.test(name) ? BILINGUAL.exec(name) : null;
-  if (!halves) {
+  const [, native, bracketed, latin] = BILINGUAL.exec(name) ?? [];
+  if (!native) {
     return name;
   }
-  const [, native, latin] = halves;
-  const readsNative =
-    locale === 'ko'
-      ? !HAN.test(native)
-      : locale === 'ja' || !!SCRIPT_TAG[locale];
-  const opened = latin.split('(').length > latin.split(')').length;
-  return (readsNative ? native : opened ? `${latin})` : latin).trim();
+  return canRead(native, locale) ? native : (bracketed ?? latin).trim();
+}
+
+function translationOf(names: Names, locale: Locale): string | undefined {
+  if (!locale.startsWith('zh')) {
+    return names[locale];
+  }
+  const [own, other] =
+    locale === 'zh-Hans' ? ['zh-Hans', 'zh-Hant'] : ['zh-Hant', 'zh-Hans'];
+  return (
+    names[own] ?? names.zh ?? (HAN.test(names.name) ? undefined : names[other])
+  );
 }
 
 /** One name, in the reader's script where the map has it. */
 export function nameFor(names: Names, locale: Locale): string {
-  const script = SCRIPT_TAG[locale];
-  if (script) {
-    const otherScript = names['zh-Hans'] ?? names['zh-Hant'];
-    const fallback = HAN.test(names.name) ? undefined : otherScript;
-    return halfFor(names[script] ?? names.zh ?? fallback ?? names.name, locale);
-  }
-  const local = halfFor(names[locale] ?? names.name, locale);
-  const unreadable =
-    !names[locale] &&
-    (locale === 'ko' ? HAN : CJK).test(local) &&
-    locale !== 'ja';
-  return unreadable ? (names.en ?? local) : local;
+  const name = halfFor(translationOf(names, locale) ?? names.name, locale);
+  return canRead(name, locale) ? name : (names.en ?? name);
 }

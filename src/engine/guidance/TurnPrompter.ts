@@ -20,7 +20,7 @@ const MIN_PACE_MS = 8;
 /** Between two prompts with a distance for the same turn. */
 const REPEAT_GAP_S = 12;
 /** "Continue for…" is for stretches longer than this. */
-const LONG_STRETCH_M = 2000;
+const LONG_STRETCH_M = 2500;
 /** The same manoeuvre, derived again from better road data, lies within this. */
 const SAME_STEP_M = 30;
 

@@ -26,3 +26,7 @@ export function namesOf(tags: Tags): Names | null {
   const name = tags.name?.trim() || Object.values(translations)[0];
   return name ? {name, ...translations} : null;
 }
+
+/** A motorway goes by its number, except where its name is Chinese, Japanese or Korean. */
+export const isKnownByNumber = (street: Names | null): boolean =>
+  !street || !/[\u3040-\ud7af]/.test(street.name);

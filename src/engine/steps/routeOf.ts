@@ -10,6 +10,7 @@ import {type Run, drivenOn, endOf} from './Run';
 import {type Draft, linkSteps, stepOf} from './draft';
 import {favourNextTurn} from './lanes';
 import {layLine} from './layLine';
+import {isKnownByNumber} from './names';
 import {turnsOfShape} from './turnsOfShape';
 import {turnsOnRoads} from './turnsOnRoads';
 
@@ -60,8 +61,12 @@ function* summarise(
       const road = new Road(graph, run.arcs[i]);
       const {name, ref} = road.tags;
       const key = road.highway ? (ref ?? name) : (name ?? ref);
-      hasTolls ||= graph.isToll(road.arc);
-      hasHighways ||= road.motorway;
+      const passesHead = i < run.arcs.length - 1;
+      hasTolls ||=
+        graph.isToll(road.arc) ||
+        (passesHead &&
+          (graph.nodeFlags(graph.head(road.arc)) & NodeFlag.toll) !== 0);
+      hasHighways ||= graph.roadClass(road.arc) === 'motorway';
       if (key) {
         const metres = (metresOn.get(key) ?? 0) + drivenOn(run, i);
         metresOn.set(key, metres);
@@ -75,9 +80,8 @@ function* summarise(
   return {hasTolls, hasHighways, via: via ? viaOf(via.road) : null};
 }
 
-/** A motorway is known by its number, except where its name is Chinese, Japanese or Korean. */
 function viaOf({signs: {street, ref}, highway}: Road): Names | null {
-  const byNumber = !street || (highway && !/[\u3040-\ud7af]/.test(street.name));
+  const byNumber = !street || (highway && isKnownByNumber(street));
   return byNumber && ref ? {name: ref} : street;
 }
 

@@ -1,0 +1,31 @@
+import type {i18n} from 'i18next';
+
+import type {Locale} from '@/models/Language';
+
+import {amount, withSpelledNumbers} from './chineseNumbers';
+
+/** How one language says things. */
+export interface Speaker {
+  t: i18n['t'];
+  locale: Locale;
+  /** A whole quantity. */
+  amount(value: number): string;
+  /** A name or number from the map. */
+  label(text: string): string;
+}
+
+export function speakerOf({
+  t,
+  language,
+}: Pick<i18n, 't' | 'language'>): Speaker {
+  const locale = language as Locale;
+  return locale.startsWith('zh')
+    ? {
+        t,
+        locale,
+        amount: value => amount(value, locale !== 'zh-Hans'),
+        label: text =>
+          /[a-z]{2}/.test(text) ? text : withSpelledNumbers(text),
+      }
+    : {t, locale, amount: String, label: text => text};
+}

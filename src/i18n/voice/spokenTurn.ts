@@ -1,0 +1,148 @@
+import type {SpeedUnit} from '@/engine/geo/units';
+import type {TurnPrompt} from '@/engine/guidance/Prompt';
+import {
+  SLIGHT_DEG,
+  U_TURN_DEG,
+  sideOf,
+  sideOfTurn,
+} from '@/engine/steps/maneuver';
+import {isKnownByNumber} from '@/engine/steps/names';
+import {canRead, nameFor} from '@/i18n/names';
+import type {Lane, Names, Step} from '@/models/Route';
+
+import type {Speaker} from './Speaker';
+import {spokenDistance} from './spokenDistance';
+
+const ORDINALS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '10'] as const;
+const LANE_COUNTS = ['1', '2', '3'] as const;
+
+function roundaboutAction(
+  {t}: Speaker,
+  {roundaboutExit, turnDeg}: Step,
+): string {
+  const ordinal = ORDINALS[(roundaboutExit ?? 0) - 1];
+  if (ordinal) {
+    return t('voice:roundabout.exit', {ordinal: t(`voice:ordinal.${ordinal}`)});
+  }
+  const size = Math.abs(turnDeg);
+  const way =
+    size < SLIGHT_DEG
+      ? 'straight'
+      : size < U_TURN_DEG
+        ? sideOfTurn(turnDeg)
+        : 'back';
+  return t(`voice:roundabout.${way}`);
+}
+
+function actionOf(speaker: Speaker, step: Step): string {
+  const {t, label} = speaker;
+  const {maneuver, exitNumber} = step;
+  const side = sideOf(maneuver);
+  switch (maneuver) {
+    case 'roundabout':
+      return roundaboutAction(speaker, step);
+    case 'uturn-left':
+    case 'uturn-right':
+      return t('voice:action.uturn');
+    case 'depart':
+      return t('voice:action.straight');
+    default:
+      return side &&
+        exitNumber &&
+        /\d/.test(exitNumber) &&
+        maneuver.startsWith('exit')
+        ? t(`voice:numberedExit.${side}`, {number: label(exitNumber)})
+        : t(`voice:action.${maneuver}`);
+  }
+}
+
+/** Null for a name in a script that the voice cannot read. */
+function spokenName({locale, label}: Speaker, names: Names): string | null {
+  const name = nameFor(names, locale);
+  return canRead(name, locale) ? label(name) : null;
+}
+
+function roadOf(
+  speaker: Speaker,
+  {maneuver, street, ref}: Step,
+): string | null {
+  const name = street && spokenName(speaker, street);
+  const number = ref && spokenName(speaker, {name: ref});
+  const numbered =
+    number && /^\d+$/.test(ref)
+      ? speaker.t('voice:roadNumber', {number})
+      : number;
+  const fast = /^(ramp|merge|exit)/.test(maneuver);
+  return fast && isKnownByNumber(street)
+    ? (numbered ?? name)
+    : (name ?? numbered);
+}
+
+function withRoad(speaker: Speaker, step: Step, action: string): string {
+  const {t} = speaker;
+  if (/^(uturn|ferry|arrive)/.test(step.maneuver)) {
+    return action;
+  }
+  const road = roadOf(speaker, step);
+  // At a town corner the street's name is what counts; elsewhere it is the signpost.
+  const signposted = !road || !/^(turn|sharp|merge)/.test(step.maneuver);
+  const [first, second] = (signposted ? (step.toward?.split(', ') ?? []) : [])
+    .map(name => spokenName(speaker, {name}))
+    .filter(name => name && name !== road);
+  const place = first && second ? t('voice:places', {first, second}) : first;
+  if (road && place) {
+    return t('voice:ontoToward', {action, road, place});
+  }
+  if (place || (road && step.maneuver.startsWith('exit'))) {
+    return t('voice:toward', {action, place: place ?? road});
+  }
+  return road ? t('voice:onto', {action, road}) : action;
+}
+
+/** Null where every lane will do, or where the right ones take too many words. */
+function laneHint({t}: Speaker, lanes: Lane[]): string | null {
+  const lit = lanes.map(lane => lane.recommended);
+  const left = lit.indexOf(true);
+  const right = lit.length - 1 - lit.lastIndexOf(true);
+  const count = lit.filter(Boolean).length;
+  if (count === lit.length || left + count + right !== lit.length) {
+    return null;
+  }
+  if (!left || !right) {
+    const many = LANE_COUNTS[count - 1];
+    return many ? t(`voice:lanes.${left ? 'right' : 'left'}${many}`) : null;
+  }
+  if (left === right) {
+    return t(count > 1 ? 'voice:lanes.middles' : 'voice:lanes.middle');
+  }
+  return count === 1 && Math.min(left, right) === 1
+    ? t(
+        left === 1
+          ? 'voice:lanes.secondFromLeft'
+          : 'voice:lanes.secondFromRight',
+      )
+    : null;
+}
+
+export function spokenTurn(
+  speaker: Speaker,
+  units: SpeedUnit,
+  {step, distanceM, brief, then, laneHint: wantsLanes}: TurnPrompt,
+): string {
+  const {t} = speaker;
+  const bare = actionOf(speaker, step);
+  const action = brief ? bare : withRoad(speaker, step, bare);
+  const first =
+    distanceM === null
+      ? t('voice:now', {action})
+      : t('voice:ahead', {
+          action,
+          distance: spokenDistance(speaker, units, distanceM),
+        });
+  const turn = then
+    ? t('voice:then', {first, second: actionOf(speaker, then)})
+    : first;
+  const lanes = wantsLanes && step.lanes && laneHint(speaker, step.lanes);
+  const text = lanes ? t('voice:withLanes', {turn, lanes}) : turn;
+  return text[0].toUpperCase() + text.slice(1);
+}
