@@ -1,7 +1,35 @@
+import {localeAtom, settingsAtom} from '@/atoms/settings';
 import type {Services} from '@/services/Services';
 
+import {DeviceSearch} from './DeviceSearch';
 import type {PlaceSearch} from './PlaceSearch';
+import {platformFirst} from './platformFirst';
 
-export function createPlaceSearch(_services: Services): PlaceSearch {
-  throw new Error('placeSearch is not built yet');
+/** The drive that follows a search has better uses for the memory. */
+const RELEASE_AFTER_MS = 3 * 60_000;
+
+export function createPlaceSearch(services: Services): PlaceSearch {
+  const {store, roadData, platformMaps} = services;
+  const device = new DeviceSearch(roadData, () => store.get(localeAtom));
+  let idle: ReturnType<typeof setTimeout> | undefined;
+  const inUse = (): DeviceSearch => {
+    clearTimeout(idle);
+    idle = setTimeout(() => device.release(), RELEASE_AFTER_MS);
+    return device;
+  };
+  const onDevice: PlaceSearch = {
+    search: (query, near) => inUse().search(query, near),
+    prepare: near => void inUse().prepare(near),
+    onMorePlaces: listener => device.onMorePlaces(listener),
+  };
+  return platformMaps
+    ? platformFirst(
+        {
+          maps: platformMaps,
+          isOnline: () => services.network.isOnline(),
+          appleDatum: () => store.get(settingsAtom).appleMainlandDatum,
+        },
+        onDevice,
+      )
+    : onDevice;
 }
