@@ -1,0 +1,29 @@
+import {atom} from 'jotai';
+
+import {chosenColor, paletteOf} from '@/engine/glass/palette';
+import {type Heat, darkness, lighting} from '@/engine/glass/screenCare';
+
+import {drivePlanAtom, driveViewAtom, lastPositionAtom} from './drive';
+import {settingsAtom} from './settings';
+
+const colorAtom = atom(get => chosenColor(get(settingsAtom)));
+
+export const paletteAtom = atom(get => paletteOf(get(colorAtom)));
+
+/** The heat that the glass guards against; it outlasts the phone's own reading. */
+export const heatAtom = atom<Heat>('nominal');
+
+/** The demo town's sun is not the driver's, so the demo never dims. */
+const darknessAtom = atom(get => {
+  const {at, car} = get(driveViewAtom);
+  const position = car?.position ?? get(lastPositionAtom);
+  return position && get(drivePlanAtom)?.kind !== 'demo'
+    ? darkness(at || Date.now(), position)
+    : 0;
+});
+
+export const lightingAtom = atom(get =>
+  lighting(get(settingsAtom), get(heatAtom), get(darknessAtom)),
+);
+
+export const glowAtom = atom(get => get(lightingAtom).glow);

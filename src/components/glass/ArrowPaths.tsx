@@ -1,0 +1,20 @@
+import type {ReactElement} from 'react';
+import {G, Path} from 'react-native-svg';
+
+import type {Arrow} from '@/engine/glass/arrows';
+import {lineThrough} from '@/engine/glass/box';
+
+export function ArrowPaths({
+  arrow: {shaft, head, stroke},
+  color,
+}: {
+  arrow: Arrow;
+  color: string;
+}): ReactElement {
+  return (
+    <G stroke={color} strokeLinejoin="round">
+      <Path d={lineThrough(shaft)} fill="none" strokeWidth={stroke} />
+      <Path d={`${lineThrough(head)}Z`} fill={color} strokeWidth={stroke / 8} />
+    </G>
+  );
+}

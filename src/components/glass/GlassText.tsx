@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {Platform, Text, type TextStyle} from 'react-native';
+
+import {PRETENDARD} from '@/constant/fonts';
+import {LINE_HEIGHT, fitText} from '@/engine/glass/fitText';
+import {useTypeface} from '@/hooks/useTypeface';
+
+const FIGURES: TextStyle = {
+  fontFamily: PRETENDARD.bold,
+  fontVariant: ['tabular-nums'],
+};
+
+/** Bold text on the glass, as large as `size` if its room allows. It shrinks or wraps, and is never cut. */
+export function GlassText({
+  text,
+  size,
+  color,
+  width = Infinity,
+  height = size * LINE_HEIGHT,
+  align = 'center',
+  figures = false,
+  testID,
+}: {
+  text: string;
+  size: number;
+  color: string;
+  width?: number;
+  /** Room for more than one line lets it wrap. */
+  height?: number;
+  align?: TextStyle['textAlign'];
+  /** Digits of one width and one face in every language. */
+  figures?: boolean;
+  testID?: string;
+}): ReactElement {
+  const words = useTypeface('bold');
+  const {lines, fontSize} = fitText(text, {width, height}, size);
+  return (
+    <Text
+      testID={testID}
+      allowFontScaling={false}
+      numberOfLines={Platform.OS === 'web' ? undefined : lines.length}
+      // For a system face that is wider than the estimate.
+      adjustsFontSizeToFit
+      style={[
+        figures ? FIGURES : words,
+        {
+          color,
+          fontSize,
+          lineHeight: fontSize * LINE_HEIGHT,
+          textAlign: align,
+          includeFontPadding: false,
+        },
+      ]}>
+      {lines.join('\n')}
+    </Text>
+  );
+}

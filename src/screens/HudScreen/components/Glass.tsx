@@ -1,0 +1,90 @@
+import {useAtomValue} from 'jotai';
+import {type ReactElement, useMemo} from 'react';
+import {View, useWindowDimensions} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+
+import {drivePlanAtom, locationAccessAtom} from '@/atoms/drive';
+import {activeProfileAtom} from '@/atoms/profiles';
+import {GlassSurface} from '@/components/glass/GlassSurface';
+import {useRoom} from '@/components/glass/useRoom';
+import {freeCorner, project, viewOn} from '@/engine/glass/projection';
+import type {LocationAccess} from '@/services/location/LocationService';
+
+import {usePixelShift} from '../hooks/usePixelShift';
+import {type Reader, useReading} from '../hooks/useReading';
+import {CornerButtons} from './CornerButtons';
+import {NoLocation} from './NoLocation';
+import {Readouts} from './Readouts';
+
+const LONG_PRESS_MS = 600;
+/** A finger wanders in a moving car. */
+const LONG_PRESS_WANDER = 30;
+
+/** While the car itself supplies a speed, the glass has something to show. */
+const readAccess: Reader<LocationAccess> = ({speedKmh}, _format, get) =>
+  speedKmh !== null || get(drivePlanAtom)?.kind === 'demo'
+    ? 'granted'
+    : get(locationAccessAtom);
+
+export function Glass({
+  mirrored,
+  tapExits,
+  offersOptions,
+  onOptions,
+}: {
+  mirrored: boolean;
+  tapExits: boolean;
+  /** Shows a button for what a long press opens. */
+  offersOptions: boolean;
+  onOptions: () => void;
+}): ReactElement {
+  const screen = useWindowDimensions();
+  const [room, onLayout] = useRoom(screen);
+  const profile = useAtomValue(activeProfileAtom);
+  const access = useReading(readAccess);
+  const nudge = usePixelShift();
+  const projection = project(
+    room,
+    profile,
+    mirrored && access === 'granted' ? viewOn(screen, profile) : 'upright',
+  );
+  const longPress = useMemo(
+    () =>
+      Gesture.LongPress()
+        .minDuration(LONG_PRESS_MS)
+        .maxDistance(LONG_PRESS_WANDER)
+        .runOnJS(true)
+        .onStart(onOptions),
+    [onOptions],
+  );
+  return (
+    <View className="flex-1 select-none overflow-hidden" onLayout={onLayout}>
+      <GestureDetector gesture={longPress}>
+        <View collapsable={false} style={{flex: 1}}>
+          {access === 'granted' ? (
+            <GlassSurface
+              testID="hud-glass"
+              projection={projection}
+              nudge={nudge}>
+              <Readouts {...projection.canvas} />
+            </GlassSurface>
+          ) : (
+            <NoLocation access={access} />
+          )}
+        </View>
+      </GestureDetector>
+      <View
+        className="absolute inset-0"
+        style={{
+          pointerEvents: 'box-none',
+          transform: [{translateX: nudge.x}, {translateY: nudge.y}],
+        }}>
+        <CornerButtons
+          corner={freeCorner(projection)}
+          tapExits={tapExits}
+          onOptions={offersOptions ? onOptions : undefined}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {Size} from '@/engine/glass/box';
+
+import {type Reader, useReading} from '../hooks/useReading';
+import {TextLine} from './TextLine';
+
+const POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+
+const readPoint: Reader<(typeof POINTS)[number] | null> = ({car}) => {
+  const heading = car?.headingDeg ?? null;
+  return heading === null
+    ? null
+    : POINTS[Math.round((heading + 360) / 45) % POINTS.length];
+};
+
+const readAltitude: Reader<string | null> = ({altitudeM}, format) =>
+  altitudeM === null ? null : format.altitude(altitudeM).text;
+
+/** Compass and altitude: side by side on a line, or stacked where there is height. */
+export function Bearings({width, height}: Size): ReactElement {
+  const {t} = useTranslation('hud');
+  const point = useReading(readPoint);
+  const altitude = useReading(readAltitude);
+  const heading = point && t(`compass.${point}`);
+  const stacked = height > width / 2;
+  const [first, second] = stacked
+    ? [0.64, 0.36].map(share => ({width, height: height * share}))
+    : [height * 1.8, width - height * 2].map(each => ({width: each, height}));
+  return (
+    <View
+      style={{
+        width,
+        flexDirection: stacked ? 'column' : 'row',
+        alignItems: 'center',
+        gap: stacked ? 0 : height * 0.2,
+      }}>
+      <View style={{...first, alignItems: 'center', justifyContent: 'center'}}>
+        {!!heading && (
+          <TextLine
+            name="compass"
+            text={heading}
+            label={t('heading', {value: heading})}
+            tone={stacked ? 'main' : 'soft'}
+            {...first}
+          />
+        )}
+      </View>
+      <View style={{height: second.height, justifyContent: 'center'}}>
+        {!!altitude && (
+          <TextLine
+            name="altitude"
+            text={altitude}
+            label={t('altitude', {value: altitude})}
+            {...second}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

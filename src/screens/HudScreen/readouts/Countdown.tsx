@@ -1,0 +1,81 @@
+import {useAtomValue} from 'jotai';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {paletteAtom} from '@/atoms/glass';
+import {GlassText} from '@/components/glass/GlassText';
+import type {Size} from '@/engine/glass/box';
+import {LINE_HEIGHT} from '@/engine/glass/fitText';
+import type {Quantity} from '@/i18n/format';
+
+import {type Reader, useReading} from '../hooks/useReading';
+import {Readout} from './Readout';
+import {readStatus} from './readStatus';
+
+// In ems of the figure.
+const FIGURE_WIDTH = 2.2;
+const UNIT_WIDTH = 0.92;
+const GAP = 0.08;
+
+const read: Reader<(Quantity & {estimated: boolean}) | null> = (
+  {guidance, car},
+  format,
+) =>
+  guidance?.next
+    ? {...format.distance(guidance.next.distanceM), estimated: !!car?.estimated}
+    : null;
+
+/** The figure grows leftward from its unit, which stays put. */
+export function Countdown({width, height}: Size): ReactElement | null {
+  const {t} = useTranslation('hud');
+  const distance = useReading(read);
+  const status = useReading(readStatus);
+  const {main, soft} = useAtomValue(paletteAtom);
+  if (status) {
+    const text = t(`state.${status}`);
+    return (
+      <Readout name="status" label={text}>
+        <GlassText {...{text, width, height}} size={height / 2} color={main} />
+      </Readout>
+    );
+  }
+  if (!distance) {
+    return null;
+  }
+  const {value, unit, text, estimated} = distance;
+  const size = Math.min(
+    height / LINE_HEIGHT,
+    width / (FIGURE_WIDTH + GAP + UNIT_WIDTH),
+  );
+  const color = estimated ? soft : main;
+  return (
+    <Readout
+      name="countdown"
+      label={estimated ? t('estimated', {value: text}) : text}
+      style={{flexDirection: 'row', alignItems: 'flex-end', gap: size * GAP}}>
+      <View style={{width: size * FIGURE_WIDTH, alignItems: 'flex-end'}}>
+        <GlassText
+          figures
+          text={estimated ? `≈${value}` : value}
+          size={size}
+          width={size * FIGURE_WIDTH}
+          color={color}
+        />
+      </View>
+      <View
+        style={{
+          width: size * UNIT_WIDTH,
+          alignItems: 'flex-start',
+          paddingBottom: size * 0.13,
+        }}>
+        <GlassText
+          text={unit}
+          size={size * 0.48}
+          width={size * UNIT_WIDTH}
+          color={color}
+        />
+      </View>
+    </Readout>
+  );
+}

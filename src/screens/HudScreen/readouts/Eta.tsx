@@ -1,0 +1,27 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Size} from '@/engine/glass/box';
+
+import {type Reader, useReading} from '../hooks/useReading';
+import {TextLine} from './TextLine';
+
+const read: Reader<string | null> = ({at, guidance}, format) => {
+  if (!guidance?.remaining || guidance.state === 'arrived') {
+    return null;
+  }
+  const {durationS, distanceM} = guidance.remaining;
+  return [
+    format.time(at + durationS * 1000),
+    format.duration(durationS),
+    format.distance(distanceM).text,
+  ].join(' · ');
+};
+
+export function Eta(room: Size): ReactElement | null {
+  const {t} = useTranslation('hud');
+  const summary = useReading(read);
+  return summary === null ? null : (
+    <TextLine name="eta" text={summary} label={t('eta', {summary})} {...room} />
+  );
+}

@@ -1,0 +1,69 @@
+import {useAtomValue} from 'jotai';
+import type {LucideIcon} from 'lucide-react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Coffee from 'lucide-react-native/icons/coffee';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {type DriveNotice, driveNoticeAtom} from '@/atoms/drive';
+import {heatAtom, paletteAtom} from '@/atoms/glass';
+import {GlassText} from '@/components/glass/GlassText';
+import type {Size} from '@/engine/glass/box';
+import {isHot} from '@/engine/glass/screenCare';
+
+import {type Reader, useReading} from '../hooks/useReading';
+import {Readout} from './Readout';
+
+type Kind = DriveNotice | 'break' | 'wrongDatum' | 'hot';
+
+const ICONS: Partial<Record<Kind, LucideIcon>> = {
+  break: Coffee,
+  offline: CloudOff,
+  hot: Thermometer,
+  noVoice: VolumeX,
+};
+
+const read: Reader<Kind | null> = ({breakDue, wrongDatum}, _format, get) => {
+  if (breakDue) {
+    return 'break';
+  }
+  if (wrongDatum) {
+    return 'wrongDatum';
+  }
+  return get(driveNoticeAtom) ?? (isHot(get(heatAtom)) ? 'hot' : null);
+};
+
+/** One message at a time, the most pressing first. */
+export function Message({width, height}: Size): ReactElement | null {
+  const {t} = useTranslation('hud');
+  const kind = useReading(read);
+  const {caution} = useAtomValue(paletteAtom);
+  if (!kind) {
+    return null;
+  }
+  const isBreak = kind === 'break';
+  const text = isBreak ? t('break') : t(`notice.${kind}`);
+  const Icon = ICONS[kind] ?? TriangleAlert;
+  const iconSize = height * (isBreak ? 0.9 : 0.65);
+  const gap = height / 5;
+  return (
+    <Readout
+      name={isBreak ? 'break' : 'banner'}
+      label={text}
+      aria-live="polite"
+      style={{flexDirection: 'row', alignItems: 'center', gap}}>
+      <Icon size={iconSize} color={caution} strokeWidth={2.5} />
+      <GlassText
+        text={text}
+        size={height * (isBreak ? 0.75 : 0.55)}
+        width={width - iconSize - gap}
+        height={height}
+        align="left"
+        color={caution}
+      />
+    </Readout>
+  );
+}

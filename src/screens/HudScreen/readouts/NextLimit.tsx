@@ -1,0 +1,43 @@
+import {useAtomValue} from 'jotai';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {paletteAtom} from '@/atoms/glass';
+import {unitsAtom} from '@/atoms/settings';
+import {LimitSign} from '@/components/glass/LimitSign';
+import type {Size} from '@/engine/glass/box';
+import {type Sign, signFor} from '@/engine/glass/signs';
+
+import {type Reader, useReading} from '../hooks/useReading';
+import {Ahead} from './Ahead';
+import {limitLabel} from './limitLabel';
+
+const read: Reader<{sign: Sign; distance: string} | null> = (
+  {nextLimit, region},
+  format,
+  get,
+) =>
+  nextLimit && {
+    sign: signFor(nextLimit.limit, region?.country, get(unitsAtom)),
+    distance: format.distance(nextLimit.distanceM).text,
+  };
+
+export function NextLimit(room: Size): ReactElement | null {
+  const {t} = useTranslation(['hud', 'common']);
+  const reading = useReading(read);
+  const {soft} = useAtomValue(paletteAtom);
+  if (!reading) {
+    return null;
+  }
+  const {sign, distance} = reading;
+  return (
+    <Ahead
+      name="next-limit"
+      label={t('limit.ahead', {limit: limitLabel(t, sign.limit), distance})}
+      distance={distance}
+      color={soft}
+      room={room}>
+      <LimitSign sign={sign} size={room.height} />
+    </Ahead>
+  );
+}

@@ -1,0 +1,79 @@
+import {useAtomValue} from 'jotai';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {paletteAtom} from '@/atoms/glass';
+import {GlassText} from '@/components/glass/GlassText';
+import {LedDigits} from '@/components/glass/LedDigits';
+import type {Size} from '@/engine/glass/box';
+import {scaleToFit} from '@/engine/glass/grid';
+import {SPEED_SIZE} from '@/engine/glass/layout';
+
+import {type Reader, useReading} from '../hooks/useReading';
+import {Readout} from './Readout';
+
+const UNKNOWN = '--';
+
+const read: Reader<{
+  value: string;
+  unit: string;
+  text: string;
+  over: boolean;
+}> = ({speedKmh, overspeed}, format) => ({
+  ...format.speed(speedKmh ?? 0),
+  ...(speedKmh === null && {value: UNKNOWN, text: UNKNOWN}),
+  over: overspeed,
+});
+
+/** Over the limit it changes colour and gains a frame. */
+export function Speed(room: Size): ReactElement {
+  const {t} = useTranslation('hud');
+  const {value, unit, text, over} = useReading(read);
+  const {main, soft, warning} = useAtomValue(paletteAtom);
+  const scale = scaleToFit(SPEED_SIZE, room);
+  const size = {
+    width: SPEED_SIZE.width * scale,
+    height: SPEED_SIZE.height * scale,
+  };
+  return (
+    <View>
+      <Readout
+        name="speed"
+        label={t('speed', {value: text})}
+        style={{
+          ...size,
+          alignItems: 'flex-end',
+          paddingTop: 14 * scale,
+          paddingRight: 13 * scale,
+          gap: 4 * scale,
+        }}>
+        <LedDigits
+          digits={value}
+          height={134 * scale}
+          color={over ? warning : main}
+        />
+        <View style={{paddingRight: 8 * scale}}>
+          <GlassText
+            text={unit}
+            size={24 * scale}
+            color={over ? warning : soft}
+          />
+        </View>
+      </Readout>
+      {over && (
+        <Readout
+          name="overspeed"
+          label={t('overspeed')}
+          style={{
+            ...size,
+            position: 'absolute',
+            borderColor: warning,
+            borderWidth: 5.5 * scale,
+            borderRadius: 22 * scale,
+          }}
+        />
+      )}
+    </View>
+  );
+}

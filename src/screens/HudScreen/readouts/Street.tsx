@@ -1,0 +1,65 @@
+import {useAtomValue} from 'jotai';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {paletteAtom} from '@/atoms/glass';
+import {localeAtom} from '@/atoms/settings';
+import {GlassText} from '@/components/glass/GlassText';
+import type {Size} from '@/engine/glass/box';
+import {nameFor} from '@/i18n/names';
+
+import {type Reader, useReading} from '../hooks/useReading';
+import {Readout} from './Readout';
+
+const SIGNPOST_SHARE = 0.4;
+
+interface Signpost {
+  name: string | null;
+  exitNumber?: string | null;
+  ref?: string | null;
+}
+
+const read: Reader<Signpost> = ({guidance}, _format, get) => {
+  const step = guidance?.next?.step;
+  if (!step || step.maneuver === 'arrive') {
+    return {name: guidance?.destination.label ?? null};
+  }
+  const {street, toward, ref, exitNumber} = step;
+  const name = street ? nameFor(street, get(localeAtom)) : toward;
+  return name ? {name, exitNumber, ref} : {name: ref, exitNumber};
+};
+
+/** The road to enter, under its exit and road numbers; the destination when there is none. */
+export function Street({width, height}: Size): ReactElement {
+  const {t} = useTranslation('hud');
+  const {name, exitNumber, ref} = useReading(read);
+  const {main, soft} = useAtomValue(paletteAtom);
+  const numbers = [exitNumber && t('exit', {number: exitNumber}), ref]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <>
+      {!!numbers && (
+        <Readout name="exit" label={numbers}>
+          <GlassText
+            text={numbers}
+            size={height * 0.33}
+            width={width}
+            color={soft}
+          />
+        </Readout>
+      )}
+      {!!name && (
+        <Readout name="street" label={name}>
+          <GlassText
+            text={name}
+            size={height / 2}
+            width={width}
+            height={height * (numbers ? 1 - SIGNPOST_SHARE : 1)}
+            color={main}
+          />
+        </Readout>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import {useAtomValue} from 'jotai';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {paletteAtom} from '@/atoms/glass';
+import {GlassText} from '@/components/glass/GlassText';
+import {TurnIcon} from '@/components/glass/TurnIcon';
+import type {Size} from '@/engine/glass/box';
+
+import {type Reader, useReading} from '../hooks/useReading';
+import {Readout} from './Readout';
+import {type DrawnTurn, drawnTurn, turnLabel} from './drawnTurn';
+
+const read: Reader<DrawnTurn | null> = ({guidance}) =>
+  guidance?.next?.then ? drawnTurn(guidance.next.then) : null;
+
+export function Then({width, height}: Size): ReactElement | null {
+  const {t} = useTranslation('hud');
+  const turn = useReading(read);
+  const {soft} = useAtomValue(paletteAtom);
+  const gap = height / 5;
+  return (
+    turn && (
+      <Readout
+        name="then"
+        label={`${t('then')}: ${turnLabel(t, turn)}`}
+        style={{flexDirection: 'row', alignItems: 'center', gap}}>
+        <GlassText
+          text={t('then')}
+          size={height * 0.58}
+          width={width - height - gap}
+          color={soft}
+        />
+        <TurnIcon {...turn} size={height} color={soft} />
+      </Readout>
+    )
+  );
+}
