@@ -21,7 +21,8 @@ export class CellFeed<L extends Layer> {
   private need: Need | null = null;
   private cells: CellOf[L][] | null = null;
   private reads = 0;
-  private download: AbortController | null = null;
+  private failure: ServiceFailure | null = null;
+  private download = new AbortController();
   private timer?: ReturnType<typeof setTimeout>;
   private readonly unsubscribe: Unsubscribe;
 
@@ -39,6 +40,9 @@ export class CellFeed<L extends Layer> {
       [this.keys, this.need] = [keys, need];
       this.cancel();
       void this.read();
+      if (need) {
+        void this.fetch(need);
+      }
     }
   }
 
@@ -65,40 +69,39 @@ export class CellFeed<L extends Layer> {
       this.cells = cells;
       this.listener.onCells?.(cells);
     }
-    if (!missing.length || !this.need) {
-      this.listener.onFailure?.(null);
-    } else if (!this.download) {
-      await this.fetch(missing, this.need);
-    }
+    // Where every cell is at hand, a server that fails is of no concern to the driver.
+    this.listener.onFailure?.(missing.length ? this.failure : null);
   }
 
-  private async fetch(keys: string[], need: Need): Promise<void> {
-    const download = new AbortController();
-    this.download = download;
+  private async fetch(need: Need): Promise<void> {
+    const {signal} = this.download;
     this.timer = setTimeout(
-      () => this.cells?.length || this.listener.onFailure?.('slow'),
+      () => this.cells?.length || this.settle('slow'),
       ANSWER_WITHIN_MS,
     );
     const {failure} = await this.roadData.load(
       this.layer,
-      keys,
+      this.keys,
       need,
-      download.signal,
+      signal,
     );
-    if (download.signal.aborted) {
-      return;
+    if (!signal.aborted) {
+      clearTimeout(this.timer);
+      this.settle(failure);
+      if (failure) {
+        this.timer = setTimeout(() => this.fetch(need), ASK_AGAIN_MS);
+      }
     }
-    clearTimeout(this.timer);
-    this.listener.onFailure?.(failure);
-    this.timer = setTimeout(() => {
-      this.download = null;
-      void this.read();
-    }, ASK_AGAIN_MS);
+  }
+
+  private settle(failure: ServiceFailure | null): void {
+    this.failure = failure;
+    void this.read();
   }
 
   private cancel(): void {
     clearTimeout(this.timer);
-    this.download?.abort();
-    this.download = null;
+    this.download.abort();
+    this.download = new AbortController();
   }
 }
