@@ -1,14 +1,16 @@
+import type {LatLon} from '@/engine/geo/coordinate';
 import {clamp, wrapDeg} from '@/engine/geo/measure';
 import type {RoadGraph} from '@/engine/graph';
 import {NodeFlag} from '@/engine/roads/cell';
 
 import {Road} from './Road';
-import type {RouteLine} from './RouteLine';
-import {type Run, drivenOn} from './Run';
+import {RouteLine} from './RouteLine';
+import type {Run} from './Run';
 
 /** Headings are taken over this much road, and over less where the next junction is nearer. */
 const HEADING_OVER_M = 20;
 const MIN_HEADING_OVER_M = 8;
+const MOST_ARCS = 5;
 
 /** A route's stretch on the roads. */
 export interface Course {
@@ -39,33 +41,43 @@ export interface Junction {
   miniRoundabout: boolean;
 }
 
-/** How much of the line beside a junction gives its heading. */
-function reachM({graph, run}: Course, index: number, step: 1 | -1): number {
-  let metres = drivenOn(run, index);
-  for (
-    let i = index + step;
-    metres < HEADING_OVER_M && i >= 0 && i < run.arcs.length;
-    i += step
-  ) {
-    const between =
-      step > 0 ? graph.tail(run.arcs[i]) : graph.head(run.arcs[i]);
-    if (graph.arcsFrom(between).length > 2) {
+/** The heading along connected arcs: the roads' own, since another maker's line may wobble. */
+function headingAlong(graph: RoadGraph, arcs: number[]): number {
+  const points: LatLon[] = [];
+  let metres = 0;
+  let reachM = HEADING_OVER_M;
+  for (const arc of arcs) {
+    points.push(...graph.rawShape(arc));
+    metres += graph.lengthM(arc);
+    if (graph.arcsFrom(graph.head(arc)).length > 2) {
+      reachM = clamp(metres, MIN_HEADING_OVER_M, reachM);
+    }
+    if (metres >= reachM) {
       break;
     }
-    metres += drivenOn(run, i);
   }
-  return clamp(metres, MIN_HEADING_OVER_M, HEADING_OVER_M);
+  return new RouteLine(points).bearing(0, reachM);
 }
 
-export function headingInto(course: Course, index: number): number {
-  const atM = course.run.headM[index];
-  return course.line.bearing(atM - reachM(course, index, -1), atM);
+export function headingInto({graph, run}: Course, index: number): number {
+  const behind = run.arcs.slice(Math.max(0, index + 1 - MOST_ARCS), index + 1);
+  return (
+    headingAlong(
+      graph,
+      behind.reverse().map(arc => arc ^ 1),
+    ) + 180
+  );
 }
 
-export function headingOutOf(course: Course, index: number): number {
-  const atM = course.run.headM[index];
-  return course.line.bearing(atM, atM + reachM(course, index + 1, 1));
-}
+export const headingOutOf = ({graph, run}: Course, index: number): number =>
+  headingAlong(graph, run.arcs.slice(index + 1, index + 1 + MOST_ARCS));
+
+/** The same road mapped twice. */
+const isTwin = (graph: RoadGraph, arc: number, other: number): boolean =>
+  arc === other ||
+  (graph.head(arc) === graph.head(other) &&
+    graph.lengthM(arc) === graph.lengthM(other) &&
+    graph.startBearing(arc) === graph.startBearing(other));
 
 export function junctionAt(course: Course, index: number): Junction {
   const {graph, run} = course;
@@ -75,11 +87,11 @@ export function junctionAt(course: Course, index: number): Junction {
   const headingDeg = headingInto(course, index);
   const arms: Arm[] = [];
   for (const arc of graph.arcsFrom(node)) {
-    if (arc !== to.arc && arc !== (from.arc ^ 1)) {
+    if (!isTwin(graph, arc, to.arc) && !isTwin(graph, arc, from.arc ^ 1)) {
       const road = new Road(graph, arc);
       arms.push({
         road,
-        turnDeg: wrapDeg(graph.startBearing(arc) - headingDeg),
+        turnDeg: wrapDeg(headingAlong(graph, [arc]) - headingDeg),
         open: graph.isDrivable(arc) && graph.mayTurn(from.arc, arc),
         minor:
           road.ferry ||

@@ -80,8 +80,10 @@ export class Road {
     );
   }
 
-  get named(): boolean {
-    return !!(this.tags.name ?? this.tags.ref);
+  /** Whether its street signs read differently from the road before. */
+  renames(before: Road): boolean {
+    const {name} = this.tags;
+    return !!name && name !== before.tags.name;
   }
 
   get signs(): Signs {

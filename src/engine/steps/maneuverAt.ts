@@ -7,8 +7,10 @@ import {SLIGHT_DEG, STRAIGHT_DEG, maneuverOfTurn, sideOfTurn} from './maneuver';
 const AHEAD_DEG = 55;
 /** One road is plainly straighter than another by this much. */
 const STRAIGHTER_DEG = 20;
-/** A road that changes its name round a corner this sharp is a turn, side roads or none. */
+/** A road that bends this much past a closed arm ahead is a turn. */
 const CORNER_DEG = 60;
+/** A bend of this much into a road of another name is a turn, where there is another way to go. */
+const VEER_DEG = 30;
 
 /** The other roads ahead, nearest to the route's first. */
 export function rivalsAt(junction: Junction): Arm[] {
@@ -35,7 +37,11 @@ function beats({from, to, turnDeg}: Junction, rival: Arm): boolean {
   const stays = to.continues(from);
   const rivalStays = rival.road.continues(from);
   if (rival.road.link && !to.link && !from.link) {
-    return straighterDeg > -STRAIGHTER_DEG || stays;
+    return straighterDeg > -STRAIGHTER_DEG / 2;
+  }
+  // Two like roads side by side, such as a flyover and the street beneath it.
+  if (larger <= 1 && Math.abs(rival.turnDeg - turnDeg) < STRAIGHTER_DEG) {
+    return false;
   }
   if (stays !== rivalStays) {
     return stays
@@ -66,14 +72,23 @@ function maneuverAhead(junction: Junction): Maneuver | null {
       ? 'straight'
       : forkAmong(junction, rivals);
   }
+  const choices = choicesAt(junction);
   // The main road turns away, and the route goes on into a smaller one.
   const leavesMainRoad =
     !to.continues(from) &&
     to.rank > from.rank &&
-    choicesAt(junction).some(
-      ({road}) => road.rank <= from.rank && road.continues(from),
+    choices.some(
+      ({road}) =>
+        road.rank <= from.rank &&
+        (size >= STRAIGHT_DEG || road.continues(from)),
     );
-  return leavesMainRoad ? maneuverOfTurn(turnDeg) : null;
+  const veers =
+    size >= VEER_DEG &&
+    !to.continues(from) &&
+    junction.arms.some(
+      arm => !arm.minor && (arm.open || Math.abs(arm.turnDeg) < STRAIGHT_DEG),
+    );
+  return leavesMainRoad || veers ? maneuverOfTurn(turnDeg) : null;
 }
 
 /** What to tell the driver at an ordinary junction. Null where the road simply goes on. */
@@ -84,18 +99,18 @@ export function maneuverAt(junction: Junction): Maneuver | null {
     return maneuverAhead(junction);
   }
   const stays = to.continues(from);
-  const straighter = (arm: Arm): boolean =>
-    Math.abs(arm.turnDeg) < size + STRAIGHTER_DEG;
-  const tempting = arms.some(
-    arm =>
-      !arm.minor &&
-      (arm.open
-        ? !stays || straighter(arm)
-        : !stays || (size >= CORNER_DEG && straighter(arm))),
-  );
-  const renamed = !stays && to.named && size >= CORNER_DEG;
-  const pastYard =
-    size >= CORNER_DEG &&
-    arms.some(arm => arm.open && Math.abs(arm.turnDeg) < AHEAD_DEG && !stays);
-  return tempting || renamed || pastYard ? maneuverOfTurn(turnDeg) : null;
+  // Whether the road, if it goes on round the corner, might seem to go that way instead.
+  const tempts = ({open, minor, road, turnDeg: armDeg}: Arm): boolean => {
+    const alike = open && road.rank <= to.rank + 1;
+    return (
+      !minor &&
+      (open || size >= CORNER_DEG) &&
+      Math.abs(armDeg) < size + (alike ? SLIGHT_DEG : STRAIGHTER_DEG)
+    );
+  };
+  const turns = stays
+    ? arms.some(tempts) || (to.renames(from) && choicesAt(junction).length > 0)
+    : to.renames(from) ||
+      arms.some(arm => !arm.minor || Math.abs(arm.turnDeg) < AHEAD_DEG);
+  return turns ? maneuverOfTurn(turnDeg) : null;
 }
