@@ -65,9 +65,15 @@ export function namedBy(
   if (command.kind === 'anchor') {
     return known.find(({source}) => source === command.anchor);
   }
-  const saved = known.filter(isSaved);
-  return [command.sentence, command.query]
-    .map(fold)
-    .map(name => saved.find(row => fold(row.destination.label) === name))
-    .find(Boolean);
+  const [sentence, query] = [command.sentence, command.query].map(fold);
+  // The name may begin with words that were taken for the frame, as "The Pool" does.
+  return known.find(row => {
+    const name = fold(row.destination.label);
+    return (
+      isSaved(row) &&
+      name.includes(query) &&
+      sentence.includes(name) &&
+      query !== ''
+    );
+  });
 }

@@ -16,7 +16,7 @@ const ENGLISH: Grammar = {
     /^(please |can you |could you |let's |i (want|need|would like) to |i'd like to )+/i,
     /,? please$/i,
     /^((take|drive|bring|get|guide) me( back)?( to)?|(go|drive|navigate|head|route|get)( back)? to|(get |show )?directions to|how do i get to|search for|find( me)?) /i,
-    /^the /i,
+    /^the /,
   ],
   home: /^((go|drive|navigate|head|directions)( back)? )?(home|my (home|house|place))$/i,
   work: /^(work|my (work|office|job)|office)$/i,
@@ -26,7 +26,7 @@ const ENGLISH: Grammar = {
 const CHINESE: Grammar = {
   frame: [
     /^(请|請|麻烦|麻煩|唔該|帮我|幫我|给我|給我|带我|帶我|送我|載我|我要|我想)+/,
-    /^((导航|導航|开车|開車|揸車)(前往|到|去|至)?|前往|开到|開到|搜索|搜尋|查找|去|到(?!家))\s*/,
+    /^((导航|導航|开车|開車|揸車)(前往|到|去|至)?|前往|开到|開到|搜索|搜尋|查找|去|到)\s*/,
     /(怎么走|怎麼走|點去|吧)$/,
   ],
   home: /^(回|回到|到|返)?我?的?(家|家里|家裡|家裏|住家|住宅|屋企)$/,
@@ -65,6 +65,7 @@ const GRAMMARS: Record<Language, Grammar> = {
     frame: [
       /,? s'il (te|vous) pla[iî]t$/i,
       /^((emmène|amène|ramène|conduis|guide)[- ]moi|je veux (aller|rentrer)|aller|allons|va|rentrer?|navigue[rz]?|itinéraire) ((à|au|aux|vers|jusqu'à|jusqu'au) |(?=chez ))|^cherche[rz]? /i,
+      /^(l[ae] |l')/,
     ],
     home: /^(à )?(la maison|maison|(mon |au )?domicile|chez moi)$/i,
     work: /^(au |mon )?(travail|bureau|boulot)$/i,

@@ -6,6 +6,7 @@ import {Keyboard, type TextInput, View} from 'react-native';
 import {toastAtom} from '@/atoms/toast';
 import {Page} from '@/components/Page';
 import {PlaceRow} from '@/components/places/PlaceRow';
+import {isSaved} from '@/engine/places/searchRows';
 import {useInFront} from '@/hooks/useInFront';
 import {useServices} from '@/hooks/useServices';
 import type {ScreenProps} from '@/navigation/ScreenParams';
@@ -105,6 +106,10 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactElement {
               onCancel={endVoice}
               onChoose={() => {
                 endVoice();
+                // Left in the field, "Home" would now be searched for.
+                if (isSaved(offered)) {
+                  field.fill('');
+                }
                 choose(offered, true);
               }}
             />

@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Wgs84} from '@/engine/geo/coordinate';
+import {useInFront} from '@/hooks/useInFront';
 import {useServices} from '@/hooks/useServices';
 import type {SearchResult} from '@/models/Place';
 import {type ServiceFailure, failureOf} from '@/services/ServiceError';
@@ -26,10 +27,12 @@ export function usePlaceResults(
 ): PlaceResults {
   const services = useServices();
   const {language} = useTranslation().i18n;
+  const inFront = useInFront();
   const asks = query !== null && near !== null;
   const {data, error, isFetching, isPlaceholderData, refetch} = useQuery({
     queryKey: ['search', query, near, language],
     queryFn: asks ? () => services.placeSearch.search(query, near) : skipToken,
+    enabled: inFront,
     placeholderData: keepPreviousData,
     initialData: asks ? undefined : NO_RESULTS,
   });
@@ -41,14 +44,14 @@ export function usePlaceResults(
   }, [services, near]);
 
   useEffect(() => {
-    if (asks) {
+    if (asks && inFront) {
       const subscriptions = [
         services.placeSearch.onMorePlaces(() => refetch()),
         services.network.onChange(online => online && refetch()),
       ];
       return () => subscriptions.forEach(unsubscribe => unsubscribe());
     }
-  }, [services, asks, refetch]);
+  }, [services, asks, inFront, refetch]);
 
   return {
     results: data ?? NO_RESULTS,
