@@ -58,6 +58,7 @@ function* driveForward(
   const settled = new Uint8Array(turns.stateCount);
   const endOn = new Map(ends.map(end => [end.arc, end]));
   const queue = new FlatQueue<number>();
+  // What every route pays at its end is not scaled up with the rest.
   const floor = Math.min(
     ...ends.map(({arc}) => toGoal[arcHead[arc ^ 1]] || Infinity),
   );

@@ -1,16 +1,37 @@
 import FlatQueue from 'flatqueue';
 
 import type {Job} from '@/engine/jobs/job';
+import {ROAD_CLASSES} from '@/engine/roads/cell';
 
 import {SECOND_CHOICE_TICKS} from './anchors';
 import {CLOSED} from './network';
 import {type Search, costToEnd} from './search';
-import {ticksPerMetreAt} from './travelTime';
+import {DISTANCE_TICKS_PER_M, TICKS_PER_S, ticksPerMetreAt} from './travelTime';
 
-const NODES_PER_SLICE = 2000;
+const NODES_PER_SLICE = 1000;
 
-/** No trip gains on its goal faster than this, measured in a straight line. */
-const BEELINE_KMH = 100;
+/**
+ * How fast a car is expected to gain on its goal in a straight line, by the
+ * class of road it is on. Side streets in mid-trip thus wait their turn. That
+ * spares most of the search, and now and then misses a slightly better route.
+ */
+const BEELINE_KMH: Partial<Record<(typeof ROAD_CLASSES)[number], number>> = {
+  tertiary: 65,
+  unclassified: 40,
+  residential: 40,
+  living_street: 40,
+  service: 40,
+};
+const MAIN_BEELINE_KMH = 70;
+/** This near the goal, every street counts as a main road. */
+const LAST_MILE_TICKS = 300 * TICKS_PER_S;
+
+/** Paces are fixed-point, to keep the search in integers. */
+const PACE_BITS = 8;
+const PACES = ROAD_CLASSES.map(name => {
+  const ticks = ticksPerMetreAt(BEELINE_KMH[name] ?? MAIN_BEELINE_KMH);
+  return Math.round((ticks + DISTANCE_TICKS_PER_M) * 2 ** PACE_BITS);
+});
 
 /**
  * An A* search over nodes, backwards from the goal until it meets the start,
@@ -19,15 +40,14 @@ const BEELINE_KMH = 100;
  */
 export function* costsToGoal(search: Search): Job<Int32Array | null> {
   const {network, costs, starts, ends} = search;
-  const {graph, nodeX, nodeY} = network;
+  const {graph, nodeX, nodeY, edgeClass} = network;
   const {arcHead, firstOut, outArcs} = graph.topology;
   const toGoal = new Int32Array(graph.nodeCount);
   const settled = new Uint8Array(graph.nodeCount);
   const queue = new FlatQueue<number>();
   const startX = nodeX[arcHead[starts[0].arc]];
   const startY = nodeY[arcHead[starts[0].arc]];
-  const pace = ticksPerMetreAt(BEELINE_KMH);
-  const {sqrt} = Math;
+  const {abs} = Math;
 
   for (const end of ends) {
     const node = graph.tail(end.arc);
@@ -37,6 +57,7 @@ export function* costsToGoal(search: Search): Job<Int32Array | null> {
       queue.push(node, cost);
     }
   }
+  const localUpTo = (queue.peekValue() ?? 0) + LAST_MILE_TICKS;
   const likely = starts
     .filter(({cost}) => cost < SECOND_CHOICE_TICKS)
     .map(({arc}) => arcHead[arc]);
@@ -56,22 +77,32 @@ export function* costsToGoal(search: Search): Job<Int32Array | null> {
       settled[node] = 1;
       const here = toGoal[node];
       for (let i = firstOut[node], end = firstOut[node + 1]; i < end; i++) {
-        const away = outArcs[i];
-        const step = costs[away ^ 1];
-        if (step === CLOSED) {
-          continue;
-        }
-        const before = arcHead[away];
-        const known = toGoal[before];
-        const cost = here + step;
-        if (known === 0 || cost < known) {
-          toGoal[before] = cost;
-          // Nothing lies behind a dead end.
-          if (firstOut[before + 1] - firstOut[before] > 1 || wanted[before]) {
-            const x = nodeX[before] - startX;
-            const y = nodeY[before] - startY;
-            queue.push(before, cost + ((sqrt(x * x + y * y) * pace) | 0));
+        let away = outArcs[i];
+        let cost = here;
+        // Runs along a road to its next junction without queueing.
+        while (costs[away ^ 1] !== CLOSED) {
+          cost += costs[away ^ 1];
+          const before = arcHead[away];
+          const known = toGoal[before];
+          if (known !== 0 && known <= cost) {
+            break;
           }
+          toGoal[before] = cost;
+          const first = firstOut[before];
+          const degree = firstOut[before + 1] - first;
+          if (degree > 2 || wanted[before]) {
+            const x = abs(nodeX[before] - startX);
+            const y = abs(nodeY[before] - startY);
+            // Within 7 % of the hypotenuse.
+            const beelineM = x > y ? x + ((y * 3) >> 3) : y + ((x * 3) >> 3);
+            const pace = PACES[cost > localUpTo ? edgeClass[away >> 1] : 0];
+            queue.push(before, cost + ((beelineM * pace) >> PACE_BITS));
+            break;
+          }
+          if (degree < 2) {
+            break;
+          }
+          away = outArcs[outArcs[first] === (away ^ 1) ? first + 1 : first];
         }
       }
     }

@@ -1,5 +1,4 @@
 import type {Wgs84} from '@/engine/geo/coordinate';
-import {regionAt} from '@/engine/geo/region';
 import type {RoadGraph} from '@/engine/graph';
 import type {Job} from '@/engine/jobs/job';
 import type {RouteOptions} from '@/models/Route';
@@ -47,13 +46,12 @@ export function* findPaths(
 ): Job<TimedPath[]> {
   const network = yield* networkOf(graph);
   const costs = yield* costsFor(network, request);
-  const drivingSide = regionAt(from)?.drivingSide ?? 'right';
   for (const widely of [false, true]) {
     const starts = anchorsNear(graph, from, request.headingDeg ?? null, widely);
     yield;
     const ends = anchorsNear(graph, to, null, widely);
     yield;
-    const search: Search = {network, costs, starts, ends, drivingSide};
+    const search: Search = {network, costs, starts, ends};
     const found = yield* bestPath(search);
     // A second choice stands only once every road around has been considered.
     if (found && (widely || found.cost < SECOND_CHOICE_TICKS)) {

@@ -1,4 +1,6 @@
+import {wgs84} from '@/engine/geo/coordinate';
 import {RADIANS} from '@/engine/geo/measure';
+import {type DrivingSide, regionAt} from '@/engine/geo/region';
 import type {RoadGraph} from '@/engine/graph';
 import {METRES_PER_UNIT} from '@/engine/graph/edgeIndex';
 import type {Job} from '@/engine/jobs/job';
@@ -12,6 +14,7 @@ import type {RouteOptions} from '@/models/Route';
 
 import {
   BOARDING_TICKS,
+  DISTANCE_TICKS_PER_M,
   GATE_TICKS,
   JUNCTION_TICKS,
   TICKS_PER_S,
@@ -38,12 +41,16 @@ export const ArcKind = {toll: 1, highway: 2, endsOnly: 4, ferry: 8} as const;
 /** A graph with what the search reads for each arc and node. */
 export interface Network {
   graph: RoadGraph;
+  /** Only decides which turns cost a few seconds more, so one answer serves across a border too. */
+  drivingSide: DrivingSide;
   /** The time to drive an edge, without the junction before it. */
   edgeTicks: Int32Array;
   edgeClass: Uint8Array;
   /** The cost of passing an arc's tail and driving it, or `CLOSED`. */
   arcCost: Int32Array;
   arcKind: Uint8Array;
+  /** 1 + each arc's start bearing in units of 2°, filled in as searches ask. */
+  arcBearing: Uint8Array;
   /** Metres east and north, roughly: they only steer the search. */
   nodeX: Int32Array;
   nodeY: Int32Array;
@@ -84,7 +91,7 @@ function readCell(network: Network, c: number, entries: Uint8Array): void {
       nodeX[head] = (lon[point] - zeroLon) * eastward;
       nodeY[head] = (lat[point] - originLat) * METRES_PER_UNIT;
       if (flags & forward) {
-        arcCost[arc] = ticks;
+        arcCost[arc] = ticks + ((edgeLengthM[e] * DISTANCE_TICKS_PER_M) | 0);
         arcKind[arc] =
           (flags & tollForward ? ArcKind.toll : 0) |
           (flags & endsOnlyForward ? ArcKind.endsOnly : 0) |
@@ -148,10 +155,14 @@ export function* networkOf(graph: RoadGraph): Job<Network> {
   const {arcCount, nodeCount} = graph;
   const network: Network = {
     graph,
+    drivingSide:
+      (arcCount && regionAt(wgs84(...graph.shape(0)[0]))?.drivingSide) ||
+      'right',
     edgeTicks: new Int32Array(arcCount / 2),
     edgeClass: new Uint8Array(arcCount / 2),
     arcCost: new Int32Array(arcCount),
     arcKind: new Uint8Array(arcCount),
+    arcBearing: new Uint8Array(arcCount),
     nodeX: new Int32Array(nodeCount),
     nodeY: new Int32Array(nodeCount),
   };

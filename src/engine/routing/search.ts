@@ -1,5 +1,3 @@
-import type {DrivingSide} from '@/engine/geo/region';
-
 import type {Anchor} from './anchors';
 import type {Network} from './network';
 
@@ -10,7 +8,6 @@ export interface Search {
   costs: Int32Array;
   starts: Anchor[];
   ends: Anchor[];
-  drivingSide: DrivingSide;
 }
 
 /** `startM` and `endM` are measured into the first and the last arc. */

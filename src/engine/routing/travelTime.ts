@@ -32,6 +32,9 @@ export const GATE_TICKS = 60 * TICKS_PER_S;
 export const TOLL_BOOTH_TICKS = 15 * TICKS_PER_S;
 export const BOARDING_TICKS = 15 * 60 * TICKS_PER_S;
 
+/** A kilometre weighs as much as 12 s, so that a long way round has to save real time. */
+export const DISTANCE_TICKS_PER_M = (12 * TICKS_PER_S) / 1000;
+
 const SHARE_OF_LIMIT = 0.9;
 const LINK_SHARE = 0.6;
 const ROUNDABOUT_KMH = 28;

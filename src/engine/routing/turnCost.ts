@@ -1,7 +1,6 @@
-import {wrapDeg} from '@/engine/geo/measure';
 import {ROAD_CLASSES} from '@/engine/roads/cell';
 
-import {degreeOf} from './network';
+import {type Network, degreeOf} from './network';
 import type {Search} from './search';
 import {TICKS_PER_S, U_TURN_TICKS, turnTicks} from './travelTime';
 
@@ -12,19 +11,22 @@ const AT_JUNCTION_TICKS = 90 * TICKS_PER_S;
 const MID_ROAD_TICKS = 240 * TICKS_PER_S;
 const ON_FAST_ROAD_TICKS = 1800 * TICKS_PER_S;
 
+function bearingOf({graph, arcBearing}: Network, arc: number): number {
+  arcBearing[arc] ||= 1 + graph.startBearing(arc) / 2;
+  return 2 * (arcBearing[arc] - 1);
+}
+
 /** The time lost in going from one arc to the next. */
-export function turnTime(
-  {network: {graph}, drivingSide}: Search,
-  from: number,
-  to: number,
-): number {
+export function turnTime({network}: Search, from: number, to: number): number {
   if (to === (from ^ 1)) {
     return U_TURN_TICKS;
   }
+  const {graph, drivingSide} = network;
   if (degreeOf(graph, graph.head(from)) < 3) {
     return 0;
   }
-  const clockwise = wrapDeg(graph.startBearing(to) - graph.endBearing(from));
+  const clockwise =
+    ((bearingOf(network, to) - bearingOf(network, from ^ 1) + 360) % 360) - 180;
   return turnTicks(drivingSide === 'left' ? clockwise : -clockwise);
 }
 
