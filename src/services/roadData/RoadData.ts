@@ -25,6 +25,8 @@ export interface RoadData {
     need: Need,
     signal?: AbortSignal,
   ): Promise<Loaded<L>>;
+  /** Where imported areas hold anything of a layer. */
+  importedKeys(layer: Layer): Promise<string[]>;
   /** Cells have arrived, or a source has changed. */
   onChange(listener: () => void): Unsubscribe;
 }

@@ -1,7 +1,8 @@
 import type {Services} from '@/services/Services';
 
-import type {RoadData} from './RoadData';
+import {PhoneRoadStore} from './PhoneRoadStore';
+import type {RoadStore} from './RoadStore';
+import {fetchTransport} from './transport';
 
-export function createRoadData(_services: Services): RoadData {
-  throw new Error('roadData is not built yet');
-}
+export const createRoadData = (services: Services): RoadStore =>
+  new PhoneRoadStore(services, fetchTransport(services.device.appVersion));

@@ -1,8 +1,12 @@
 import type {MapDatum} from '@/engine/geo/coordinate';
 import type {CellOf, Layer} from '@/engine/roads/cell';
-import {type CellBytes, cellName} from '@/engine/roads/encode/encodeAll';
+import {
+  type CellBytes,
+  cellName,
+  keysNamed,
+} from '@/engine/roads/encode/encodeAll';
 import {decodeCell} from '@/engine/roads/format/decodeCell';
-import {sourceKeys} from '@/engine/roads/sourceKeys';
+import {sourceKeys, wgs84Keys} from '@/engine/roads/sourceKeys';
 
 import type {Loaded, RoadData} from './RoadData';
 
@@ -35,5 +39,11 @@ export function fixedRoadData(
     return {cells, missing: [], failure: null};
   }
 
-  return {stored, load: stored, onChange: () => () => {}};
+  return {
+    stored,
+    load: stored,
+    importedKeys: async layer =>
+      wgs84Keys(layer, keysNamed(layer, Object.keys(bytes)), datum),
+    onChange: () => () => {},
+  };
 }

@@ -9,6 +9,14 @@ export type CellBytes = Record<string, Uint8Array>;
 export const cellName = (layer: Layer, key: string): string =>
   `${layer}_${key}`;
 
+/** The keys of one layer among `cellName`s. */
+export function keysNamed(layer: Layer, names: Iterable<string>): string[] {
+  const prefix = cellName(layer, '');
+  return [...names]
+    .filter(name => name.startsWith(prefix))
+    .map(name => name.slice(prefix.length));
+}
+
 export function* encodeAll(encoder: MapEncoder): Job<CellBytes> {
   const cells: CellBytes = {};
   for (const layer of LAYERS) {

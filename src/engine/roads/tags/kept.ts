@@ -41,7 +41,7 @@ function keyTest(pattern: string): (key: string) => boolean {
 
 export const isRoadKey = keyTest(ROAD);
 export const isPlaceKey = keyTest(PLACE);
-export const isStreetKey = keyTest(`${NAMES}|highway`);
+export const isStreetKey = keyTest(`${NAMES}|highway|ref`);
 /** Whether the encoder looks at the key at all. */
 export const isReadKey = keyTest(`${ROAD}|${PLACE}|${READ_ONLY}`);
 

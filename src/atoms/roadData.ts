@@ -1,0 +1,48 @@
+import {atom} from 'jotai';
+import {z} from 'zod';
+
+import type {ExtractProblem} from '@/engine/roads/extract/ExtractError';
+import {type Area, areaSchema} from '@/models/Area';
+import type {ServiceFailure} from '@/services/ServiceError';
+
+import {storedAtom, storedItemsAtom} from './stored';
+
+export const storedAreasAtom = storedItemsAtom('area/', areaSchema);
+
+const dateOf = (area: Area): number => area.mappedAt ?? area.importedAt;
+
+/** The newest map first. */
+export const areasAtom = atom(get =>
+  [...get(storedAreasAtom)].sort(
+    (a, b) => dateOf(b) - dateOf(a) || b.importedAt - a.importedAt,
+  ),
+);
+
+/** Areas in which a file turned out to be lost or damaged. */
+export const damagedAreaIdsAtom = atom<string[]>([]);
+
+export type ImportProblem = ExtractProblem | 'unreadable' | 'diskFull';
+
+export type AreaImport =
+  | {state: 'running'; name: string; share: number}
+  | {state: 'failed'; name: string; problem: ImportProblem};
+
+/** It goes on when the driver leaves the screen. */
+export const areaImportAtom = atom<AreaImport | null>(null);
+
+/** Cells being downloaded for a route or a search that the driver waits for. */
+export const roadDownloadAtom = atom<{done: number; total: number} | null>(
+  null,
+);
+
+/** How the last request to the server failed; null if it did not. */
+export const roadServerFailureAtom = atom<ServiceFailure | null>(null);
+
+export const cacheBytesAtom = atom(0);
+
+/** The WGS-84 keys of the cells under the usual trips. */
+export const usualCellsAtom = storedAtom(
+  'usualCells',
+  z.object({roads: z.array(z.string()), major: z.array(z.string())}),
+  {roads: [], major: []},
+);

@@ -1,0 +1,14 @@
+import {z} from 'zod';
+
+/** An imported extract. Its cells are files; this record, written last, makes them count. */
+export const areaSchema = z.object({
+  id: z.string().regex(/^[\w-]+$/),
+  name: z.string(),
+  datum: z.enum(['wgs84', 'gcj02']),
+  /** When the extract was cut from OpenStreetMap, if it says. Epoch milliseconds. */
+  mappedAt: z.number().nullable(),
+  importedAt: z.number(),
+  bytes: z.number(),
+});
+
+export type Area = z.infer<typeof areaSchema>;

@@ -1,0 +1,26 @@
+import type {LatLon, MapDatum} from '@/engine/geo/coordinate';
+import type {Area} from '@/models/Area';
+import type {PickedFile} from '@/services/files/Files';
+
+import type {RoadData} from './RoadData';
+
+/** The `sourceId` of cells from the server. An imported area's cells have the area's id. */
+export const SERVER_SOURCE_ID = 'server';
+
+/** The phone's own road data, and its upkeep. Its state is in `atoms/roadData`. */
+export interface RoadStore extends RoadData {
+  /** Null if it failed or was cancelled; `areaImportAtom` has the progress and the cause. Closes the file. */
+  importArea(file: PickedFile): Promise<Area | null>;
+  cancelImport(): void;
+  deleteArea(id: string): Promise<void>;
+  /** Takes effect at once, with nothing imported or downloaded again. */
+  declareDatum(sourceId: string, datum: MapDatum): void;
+  /**
+   * Names all the usual trips. Their cells leave the cache last, and are
+   * downloaded again before they expire. It may make requests.
+   */
+  keepFresh(lines: readonly (readonly LatLon[])[]): void;
+  clearCache(): Promise<void>;
+  /** The cache, the areas and the usual trips. */
+  eraseAll(): Promise<void>;
+}
