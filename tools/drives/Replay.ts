@@ -14,7 +14,9 @@ import {DEFAULT_PROFILE} from '@/models/CarProfile';
 import type {Fix} from '@/models/Fix';
 import type {Route} from '@/models/Route';
 import {DEFAULT_SETTINGS} from '@/models/Settings';
+import {ServiceError} from '@/services/ServiceError';
 import type {RoadData} from '@/services/roadData/RoadData';
+import {routingOnDevice} from '@/services/routing/onDevice';
 
 /** Default settings, with Pro. */
 export const defaultConfig = (phrase: Phrase): DriveConfig => ({
@@ -31,6 +33,24 @@ export interface World {
   roadData: Pick<RoadData, 'stored'>;
   /** Null when there is no route. */
   findRoute?(ask: RouteAsk): Promise<Route | null>;
+}
+
+/** Stored roads, with the app's own router over them. */
+export function worldOf(roadData: RoadData): World {
+  const routing = routingOnDevice(roadData);
+  return {
+    roadData,
+    findRoute: ({from, to, ...options}) =>
+      routing.routes(from, to, {...options, quick: true}).then(
+        ([route]) => route,
+        (error: unknown) => {
+          if (error instanceof ServiceError) {
+            return null;
+          }
+          throw error;
+        },
+      ),
+  };
 }
 
 /** What the glass shows at a whole second, and the effects of the second up to it. */

@@ -10,7 +10,7 @@ import {createPhrase} from '@/i18n/voice/createPhrase';
 import type {Fix} from '@/models/Fix';
 import {DEFAULT_SETTINGS} from '@/models/Settings';
 
-import {Replay, type Second, defaultConfig} from '../drives/Replay';
+import {Replay, type Second, defaultConfig, worldOf} from '../drives/Replay';
 import {fixesOfGpx, isXml} from './gpx';
 import {
   InputError,
@@ -123,12 +123,12 @@ export async function replay(
   options: MapOptions,
 ): Promise<void> {
   const drives = readDrives(input);
-  const roadData = await openMap(options);
+  const world = worldOf(await openMap(options));
   const config = defaultConfig(
     createPhrase(createI18n(options.language), DEFAULT_SETTINGS.units),
   );
   for (const {id, route, fixes} of drives) {
-    const host = new Replay(config, {roadData});
+    const host = new Replay(config, world);
     if (route) {
       const [lat, lon] = route[route.length - 1];
       await host.send({

@@ -16,10 +16,9 @@ import {DeadReckoning, type Whereabouts} from './DeadReckoning';
 import type {Spot} from './Road';
 import {RoadMatcher} from './RoadMatcher';
 import type {RouteHint} from './RouteHint';
+import {Verdict} from './Verdict';
 import type {Observation} from './evidence';
-import type {Guess} from './guess';
 import type {Neighbourhood} from './neighbourhood';
-import {agreedLimit, likeliest} from './verdict';
 
 /** One missing fix is no gap. */
 export const ESTIMATE_AFTER_S = 2;
@@ -46,7 +45,7 @@ export class CarTracker {
   /** When the matcher last saw a fix, by the fixes' clock, and the metres since. */
   private observedAt = 0;
   private unobservedM = 0;
-  private chosen: Guess | null = null;
+  private verdict = new Verdict();
   private settled: Whereabouts | null = null;
   private reckoning: DeadReckoning | null = null;
 
@@ -55,7 +54,7 @@ export class CarTracker {
   }
 
   get spot(): Spot | null {
-    return this.reckoning ? this.reckoning.spot : this.chosen;
+    return this.reckoning ? this.reckoning.spot : this.verdict.onRoad;
   }
 
   setRoads(roads: Neighbourhood): void {
@@ -81,7 +80,8 @@ export class CarTracker {
     const {fix, afresh} = accepted;
     this.latest = fix;
     if (afresh) {
-      this.good = this.reckoning = this.settled = this.chosen = null;
+      this.good = this.reckoning = this.settled = null;
+      this.verdict = new Verdict();
       this.meter.reset();
       this.matcher?.restart();
     }
@@ -119,6 +119,7 @@ export class CarTracker {
         this.settled,
         good.motion.speedMs ?? 0,
         good.arrivedAt,
+        !this.verdict.doubted,
       );
       this.odometer.add(
         this.reckoning.runTo(at, speedometer.ecuMs(at), this.roads, this.hint),
@@ -141,7 +142,9 @@ export class CarTracker {
       trusted: !reckoning && !onlyVague,
       estimated: reckoning !== null && !reckoning.expired,
       odometerM: this.odometer.metres,
-      wayId: this.spot?.road.wayId ?? null,
+      wayId:
+        (reckoning ? reckoning.spot : this.verdict.likeliest)?.road.wayId ??
+        null,
     };
   }
 
@@ -154,12 +157,12 @@ export class CarTracker {
 
   /** The limit of the car's road, if there is no real doubt of it. `wallAt` is the time of day. */
   limitAt(wallAt: number): SpeedLimit | null {
-    const {matcher, chosen, reckoning} = this;
-    if (!matcher || !chosen) {
+    const {matcher, reckoning} = this;
+    if (!matcher) {
       return null;
     }
     if (!reckoning) {
-      return agreedLimit(matcher, chosen, wallAt);
+      return this.verdict.limitAt(matcher, wallAt);
     }
     return reckoning.spot && reckoning.sure
       ? matcher.roads.limitOn(reckoning.spot.road, wallAt)
@@ -198,15 +201,18 @@ export class CarTracker {
 
   private settle({fix, motion}: Sighted): void {
     const {matcher} = this;
-    this.chosen = matcher && likeliest(matcher);
-    const pose = this.chosen?.road.poseAt(this.chosen.alongM);
+    if (matcher) {
+      this.verdict.reach(matcher, {fix, motion});
+    }
+    const spot = this.verdict.onRoad;
+    const pose = spot?.road.poseAt(spot.alongM);
     this.settled = {
       position:
         matcher && pose
           ? matcher.roads.frame.leave(pose.x, pose.y)
           : positionOf(fix),
       headingDeg: motion.headingDeg ?? this.settled?.headingDeg ?? null,
-      spot: this.chosen,
+      spot,
     };
   }
 }

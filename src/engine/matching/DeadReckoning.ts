@@ -31,8 +31,7 @@ export class DeadReckoning implements Whereabouts {
   spot: Spot | null;
   speedMs: number;
   drivenM = 0;
-  /** No fork has been guessed at. */
-  sure = true;
+
   expired = false;
   /** The car itself has supplied the speed all the way. */
   measured = true;
@@ -43,6 +42,8 @@ export class DeadReckoning implements Whereabouts {
     {position, headingDeg, spot}: Whereabouts,
     speedMs: number,
     private at: number,
+    /** The road was certain at the start, and no fork has been guessed at since. */
+    public sure: boolean,
   ) {
     this.position = position;
     this.headingDeg = headingDeg;

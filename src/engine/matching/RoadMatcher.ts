@@ -117,8 +117,8 @@ export class RoadMatcher {
   /** Adds guesses on the roads near the fix, so that a wrong choice is never final. */
   private seed(
     next: Generation,
-    {fix}: Observation,
-    {driftM, headingDeg}: Evidence,
+    {fix, motion: {headingDeg}}: Observation,
+    {driftM}: Evidence,
     chance: number,
     hint: RouteHint | null,
   ): void {
@@ -147,16 +147,14 @@ export class RoadMatcher {
     return (
       (road.flags & WayFlag.tunnel) !== 0 ||
       (alongM < PORTAL_M &&
-        this.roads
-          .exitsOf(this.roads.road(road.arc ^ 1))
-          .some(
-            ({road: behind, turnDeg}) =>
-              turnDeg < 45 &&
-              this.isPastPortal({
-                road: this.roads.road(behind.arc ^ 1),
-                alongM: alongM + behind.lengthM,
-              }),
-          ))
+        this.roads.exitsOf(this.roads.road(road.arc ^ 1)).some(
+          ({road: behind, turnDeg}) =>
+            turnDeg < 45 &&
+            this.isPastPortal({
+              road: this.roads.road(behind.arc ^ 1),
+              alongM: alongM + behind.lengthM,
+            }),
+        ))
     );
   }
 }

@@ -8,18 +8,21 @@ import type {Advance, Guess, Sighting} from './guess';
 
 /** A receiver's accuracy is the radius that holds two fixes in three: 1.5 standard deviations. */
 const ACCURACY_SIGMAS = 1.5;
-/** The map's own error and the width of the road leave this much, however good the fix. */
-const LEAST_DRIFT_M = 4;
-/** The time in which the receiver's error falls to a third. */
-const DRIFT_MEMORY_S = 20;
-/** The error that is new with each fix, as a share of the drift. */
-const NOISE_SHARE = 0.12;
+const LEAST_RECEIVER_M = 3;
+/** The receiver's error falls to a third in this time. */
+const RECEIVER_MEMORY_S = 20;
+/** The receiver's error that is new with each fix, as a share of its drift. */
+const NOISE_SHARE = 0.35;
+/** Roads are drawn this far from where cars drive, and that changes with distance, not time. */
+const MAP_ERROR_M = 8;
+const MAP_MEMORY_M = 400;
 /** Beyond this many deviations, and a road's half width, an offset is no longer drift. */
 const DRIFT_SIGMAS = 3;
 const HALF_ROAD_M = 6;
+const DERIVED_SPEED_ERROR_MS = 4;
 
 /** How well a car off the map explains any fix, against a perfect fit to a road. */
-const OFF_ROAD_FIT = 0.01;
+const OFF_ROAD_FIT = 3e-4;
 /** A heading that fits no segment: a cut corner, a lane change, a reflection. */
 const STRAY_HEADING_FIT = 0.01;
 
@@ -35,34 +38,43 @@ export interface Observation {
 export class Evidence implements Sighting {
   readonly x: number;
   readonly y: number;
+  /** The standard deviation of the offset between fixes and the map. */
   readonly driftM: number;
   readonly noiseVariance: number;
   readonly speedMs: number;
-  readonly headingDeg: number | null;
   readonly advance: Advance;
   readonly offRoadFit: number;
+  /** The receiver's own. One worked out from positions would count them twice. */
+  private readonly headingDeg: number | null;
   private readonly headingErrorDeg: number;
 
   constructor({fix, motion, elapsedS, drivenM}: Observation, frame: Frame) {
     const {x, y} = frame.enter('wgs84', fix.lat, fix.lon);
+    const receiverM = Math.max(
+      LEAST_RECEIVER_M,
+      accuracyOf(fix) / ACCURACY_SIGMAS,
+    );
     this.x = x;
     this.y = y;
-    this.driftM = Math.max(LEAST_DRIFT_M, accuracyOf(fix) / ACCURACY_SIGMAS);
-    this.noiseVariance = (NOISE_SHARE * this.driftM) ** 2;
+    this.driftM = Math.hypot(receiverM, MAP_ERROR_M);
+    this.noiseVariance = (NOISE_SHARE * receiverM) ** 2;
     this.speedMs = motion.speedMs ?? 0;
-    this.headingDeg = motion.headingDeg;
-    this.headingErrorDeg =
-      (motion.derivedHeading ? 20 : 3 + this.driftM / 4) +
-      25 / (this.speedMs + 1);
+    this.headingDeg = motion.derivedHeading ? null : motion.headingDeg;
+    this.headingErrorDeg = 3 + this.driftM / 4 + 25 / (this.speedMs + 1);
 
-    const driftKept = Math.exp(-elapsedS / DRIFT_MEMORY_S);
+    const driftKept =
+      (receiverM ** 2 * Math.exp(-elapsedS / RECEIVER_MEMORY_S) +
+        MAP_ERROR_M ** 2 * Math.exp(-drivenM / MAP_MEMORY_M)) /
+      this.driftM ** 2;
     const driftVariance = this.driftM ** 2 * (1 - driftKept ** 2);
-    const speedErrorMs = motion.derivedSpeed ? 1.5 : 0.2 + this.driftM / 40;
+    const speedErrorMs = motion.derivedSpeed
+      ? DERIVED_SPEED_ERROR_MS
+      : 0.2 + this.driftM / 40;
     // Over a longer step the speed in between is itself unknown.
     const lengthErrorM = drivenM * (0.02 + 0.01 * Math.min(15, elapsedS - 1));
     this.advance = {
       metres: drivenM,
-      variance: speedErrorMs ** 2 * elapsedS + lengthErrorM ** 2,
+      variance: speedErrorMs ** 2 * Math.min(10, elapsedS) + lengthErrorM ** 2,
       driftKept,
       driftVariance,
     };

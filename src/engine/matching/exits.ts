@@ -1,4 +1,5 @@
 import {wrapDeg} from '@/engine/geo/measure';
+import {KMH_PER_MS} from '@/engine/geo/units';
 import {NodeFlag, WayFlag} from '@/engine/roads/cell';
 
 import type {Road} from './Road';
@@ -12,17 +13,22 @@ const SERVICE_ODDS = 0.1;
 const SLIP_ROAD_ODDS = 0.4;
 const CLASS_DOWN_ODDS = 0.7;
 const OTHER_WAY_ODDS = 0.7;
-const ROUTE_ODDS = 30;
+const ROUTE_ODDS = 10;
 /** The turn that is half as likely as going straight on. */
-const HALF_ODDS_TURN_DEG = 50;
+const HALF_ODDS_TURN_DEG = 90;
 /** Speed in m/s times turn in degrees that tyres and nerves still bear. */
-const CORNERING = 900;
+const CORNERING = 1200;
+const ODD_PACE_ODDS = 0.25;
+const UNKNOWN_PACE_ODDS = 0.7;
+const PACE_SPREAD = 0.6;
 const MOUTH_M = 8;
 
 export interface Exit {
   road: Road;
   turnDeg: number;
   odds: number;
+  /** The plain mapped limit, or 0. */
+  limitMs: number;
 }
 
 /** How much less a road is driven than a public street. */
@@ -56,10 +62,19 @@ export function exitsOf(from: Road, roads: Neighbourhood): Exit[] {
       return {
         road,
         turnDeg,
+        limitMs:
+          graph.cellOf(arc).wayLimitKmh[graph.wayInCell(arc)] / KMH_PER_MS,
         odds: odds / (1 + (turnDeg / HALF_ODDS_TURN_DEG) ** 2),
       };
     });
 }
+
+/** Cars mostly drive near the limit. Jams and speeders keep the odds of any other pace well above 0. */
+const paceOdds = (speedMs: number, limitMs: number): number =>
+  limitMs
+    ? ODD_PACE_ODDS +
+      Math.exp(-((Math.log((speedMs + 1) / limitMs) / PACE_SPREAD) ** 2))
+    : UNKNOWN_PACE_ODDS;
 
 /** The chance of each exit for a car at this speed. They sum to less than 1 where all are illegal. */
 export function sharesOf(
@@ -70,7 +85,9 @@ export function sharesOf(
   const routed = exits.length > 1 ? hint?.chosenOf(exits) : null;
   const odds = exits.map(
     exit =>
-      (exit.odds * (exit === routed ? ROUTE_ODDS : 1)) /
+      (exit.odds *
+        paceOdds(speedMs, exit.limitMs) *
+        (exit === routed ? ROUTE_ODDS : 1)) /
       (1 + ((speedMs * exit.turnDeg) / CORNERING) ** 4),
   );
   const total = odds.reduce((sum, one) => sum + one, 2 * ILLEGAL_ODDS);

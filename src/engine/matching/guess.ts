@@ -20,7 +20,7 @@ export interface Guess extends Spot {
 }
 
 /** Degrees of freedom of the position's error. Low enough to forgive a reflected signal. */
-const TAIL = 8;
+const TAIL = 5;
 const LEAST_MASS = 1e-4;
 
 /** A guess with no past: roughly at a spot, and knowing nothing of the drift. */

@@ -1,0 +1,112 @@
+import {wrapDeg} from '@/engine/geo/measure';
+import {isSameLimit} from '@/engine/limits/limitValue';
+import {accuracyOf} from '@/engine/speed/FixGate';
+import type {SpeedLimit} from '@/models/SpeedLimit';
+
+import type {RoadMatcher} from './RoadMatcher';
+import type {Observation} from './evidence';
+import type {Guess} from './guess';
+
+/** The share of the weight that must agree to keep a sign up, and to put one back after a doubt. */
+const AGREEMENT_TO_KEEP = 0.9;
+const AGREEMENT_TO_RETURN = 0.95;
+/** Guesses this near each other along one path differ only on when a junction is passed. */
+const SAME_PATH_M = 12;
+const NEGLIGIBLE = 0.002;
+const CONTENDERS = 6;
+
+/** A car further than this from its road, beyond twice the fix's accuracy, may be on an unmapped one. */
+const BESIDE_ROAD_M = 14;
+const ACROSS_ROAD_DEG = 50;
+/** Fewer stray fixes than this in a row are a cut corner. */
+const STRAY_FIXES = 3;
+
+/** Whether `ahead` came by the road of `behind`, moments ago. */
+function justPassed(ahead: Guess, behind: Guess): boolean {
+  let gapM = ahead.alongM;
+  for (const road of ahead.trail) {
+    if (road === behind.road) {
+      return (
+        gapM + road.lengthM - behind.alongM <=
+        SAME_PATH_M + Math.sqrt(ahead.ss) + Math.sqrt(behind.ss)
+      );
+    }
+    gapM += road.lengthM;
+  }
+  return false;
+}
+
+/** What the matcher's guesses amount to: a road, and whether it is sure enough for a sign. */
+export class Verdict {
+  /** The guess whose way most of the weight is on or next to. Null off the map. */
+  likeliest: Guess | null = null;
+  /** Rival roads have another limit. */
+  doubted = false;
+  private serious: Guess[] = [];
+  private strayFixes = 0;
+
+  /** The likeliest guess, unless the car keeps beside its road or across it. */
+  get onRoad(): Guess | null {
+    return this.strayFixes < STRAY_FIXES ? this.likeliest : null;
+  }
+
+  reach(
+    {guesses, offRoad}: RoadMatcher,
+    {fix, motion}: Pick<Observation, 'fix' | 'motion'>,
+  ): void {
+    const hadRoad = this.likeliest !== null;
+    this.serious = guesses.filter(({weight}) => weight > NEGLIGIBLE);
+    this.likeliest = offRoad > 0.5 ? null : this.choose();
+    if (!this.likeliest) {
+      return;
+    }
+    const {road, alongM, x, y} = this.likeliest;
+    const beside = Math.hypot(x, y) > BESIDE_ROAD_M + 2 * accuracyOf(fix);
+    const across =
+      motion.headingDeg !== null &&
+      Math.abs(wrapDeg(motion.headingDeg - road.poseAt(alongM).headingDeg)) >
+        ACROSS_ROAD_DEG;
+    this.strayFixes =
+      beside || across ? (hadRoad ? this.strayFixes + 1 : STRAY_FIXES) : 0;
+  }
+
+  /** The road's limit, unless the roads that it could be confused with have another. */
+  limitAt({roads}: RoadMatcher, at: number): SpeedLimit | null {
+    const {onRoad} = this;
+    const limit = onRoad && roads.limitOn(onRoad.road, at);
+    if (!limit) {
+      return null;
+    }
+    const agreement = this.support(onRoad, ({road}) =>
+      isSameLimit(roads.limitOn(road, at), limit),
+    );
+    this.doubted =
+      agreement < (this.doubted ? AGREEMENT_TO_RETURN : AGREEMENT_TO_KEEP);
+    return this.doubted ? null : limit;
+  }
+
+  private choose(): Guess | null {
+    let best: Guess | null = null;
+    let most = 0;
+    for (const guess of this.serious.slice(0, CONTENDERS)) {
+      // Its own weight only breaks ties.
+      const score =
+        this.support(guess, ({road}) => road.wayId === guess.road.wayId) +
+        guess.weight / 10;
+      if (score > most) {
+        [best, most] = [guess, score];
+      }
+    }
+    return best;
+  }
+
+  private support(chosen: Guess, agrees: (other: Guess) => boolean): number {
+    return this.serious.reduce(
+      (sum, other) =>
+        agrees(other) || justPassed(other, chosen) || justPassed(chosen, other)
+          ? sum + other.weight
+          : sum,
+      0,
+    );
+  }
+}
