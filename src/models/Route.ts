@@ -49,6 +49,8 @@ export interface Step {
   street: Names | null;
   ref: string | null;
   toward: string | null;
+  /** The street is the one that the car is on already. */
+  sameStreet?: boolean;
   exitNumber: string | null;
   roundaboutExit: number | null;
 }

@@ -29,6 +29,7 @@ export class Guidance {
   private readonly speech: SpeechQueue;
   private readonly turns: TurnPrompter;
   private readonly reviser = new StepReviser();
+  private inCall = false;
   private requestCount = 0;
   private saidReroutingAt = -Infinity;
   private saidGoToRoute = false;
@@ -60,7 +61,12 @@ export class Guidance {
   /** Without a route, one is asked for from the first good fix. */
   start(destination: Destination, route: Route | null): void {
     this.end();
-    this.journey = new Journey(destination, route, () => ++this.requestCount);
+    this.journey = new Journey(
+      destination,
+      route,
+      this.reviser,
+      () => ++this.requestCount,
+    );
     this.saidGoToRoute = false;
     this.saidReroutingAt = -Infinity;
   }
@@ -86,7 +92,8 @@ export class Guidance {
   }
 
   setInCall(inCall: boolean): void {
-    if (inCall || this.speech.inCall) {
+    if (inCall !== this.inCall) {
+      this.inCall = inCall;
       this.turns.repeat();
       this.speech.setInCall(inCall);
     }
@@ -103,7 +110,12 @@ export class Guidance {
     speech.advance(at);
     const quietS =
       car && journey?.onCourse && journey.next && journey.progress
-        ? this.turns.update(journey.next, journey.progress.alongM, car)
+        ? this.turns.update(
+            journey.next,
+            journey.progress.alongM,
+            car,
+            this.reviser.isPending(at),
+          )
         : Infinity;
     speech.sayNotice(quietS);
     return ask ? [...speech.takeEffects(), ask] : speech.takeEffects();
@@ -111,9 +123,6 @@ export class Guidance {
 
   private steer(journey: Journey, car: CarState): RouteAsk | null {
     const {state, itinerary} = journey;
-    if (itinerary && journey.progress && state !== 'arrived') {
-      this.reviser.update(itinerary, journey.progress.alongM);
-    }
     const request = journey.update(car);
     if (journey.itinerary !== itinerary) {
       this.turns.reset();
@@ -122,7 +131,7 @@ export class Guidance {
       this.speech.drop('goToRoute', 'rerouting');
       this.announceState(journey, car.at);
     }
-    if (journey.state === 'joining' && car.trusted && !this.saidGoToRoute) {
+    if (journey.awayFromRoute && !this.saidGoToRoute) {
       this.saidGoToRoute = true;
       this.speech.add({kind: 'goToRoute'});
     }

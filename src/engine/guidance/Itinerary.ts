@@ -1,10 +1,12 @@
 import type {CarState} from '@/engine/matching/CarState';
 import {isFollowedClosely} from '@/engine/steps/maneuver';
-import type {Route} from '@/models/Route';
+import type {Route, Step} from '@/models/Route';
 
 import type {NextTurn} from './GuidanceView';
 import type {Progress} from './Progress';
 
+/** The same manoeuvre, derived again from better road data, lies within this. */
+export const SAME_STEP_M = 30;
 /** A turn is done this far beyond it, moving along the new road. */
 const PASSED_M = 10;
 const ALIGNED_DEG = 45;
@@ -16,41 +18,42 @@ const FAST_LANES_M = 1000;
 
 /** Which of a route's steps is next. The voice, arrow and countdown all read this. */
 export class Itinerary {
-  /** Steps that begin at or before this are done. */
-  private doneM = -Infinity;
   private index = 0;
+  private alongM = -Infinity;
 
   constructor(public route: Route) {}
 
-  /** Takes the same route with its steps derived again. */
-  revise(route: Route): void {
-    this.route = route;
+  /** Takes the route's steps as derived again. A turn that was done stays done. */
+  revise(steps: Step[]): void {
+    const doneM =
+      this.index > 1 ? this.route.steps[this.index - 1].atM : -Infinity;
+    const behindM = Math.min(doneM + SAME_STEP_M, this.alongM);
+    this.route = {...this.route, steps};
     this.index = Math.max(
       0,
-      route.steps.findIndex(step => step.atM > this.doneM + 1),
+      steps.findIndex(step => step.atM > behindM),
     );
   }
 
   update(progress: Progress, car: CarState): NextTurn | null {
     const {steps} = this.route;
-    const {alongM} = progress;
+    const alongM = (this.alongM = progress.alongM);
+    // An estimate may have run on past a turn that the car has yet to reach.
     while (
-      this.index > 0 &&
-      steps[this.index - 1].atM > alongM + LONG_PASSED_M &&
-      steps[this.index - 1].maneuver !== 'depart'
+      this.index > 1 &&
+      steps[this.index - 1].atM > alongM + LONG_PASSED_M
     ) {
-      this.doneM = steps[--this.index].atM - 2;
+      this.index--;
     }
     const underWay =
       car.moving && (!car.trusted || progress.headingOffDeg <= ALIGNED_DEG);
     for (; this.index < steps.length - 1; this.index++) {
-      const {maneuver, atM, endM} = steps[this.index];
+      const {maneuver, endM} = steps[this.index];
       const roomM = (steps[this.index + 1].atM - endM) / 2;
       const passedM = underWay ? Math.min(PASSED_M, roomM) : LONG_PASSED_M;
       if (maneuver !== 'depart' && alongM < endM + passedM) {
         break;
       }
-      this.doneM = maneuver === 'depart' ? -Infinity : atM;
     }
     const step = steps[this.index];
     if (!step) {

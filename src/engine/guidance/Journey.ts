@@ -8,6 +8,7 @@ import type {GuidanceView, NextTurn} from './GuidanceView';
 import {Itinerary} from './Itinerary';
 import {OFF_ROUTE_M, Progress} from './Progress';
 import {type OpenRequest, RouteRequests} from './RouteRequests';
+import type {StepReviser} from './StepReviser';
 import {parkedAtPin, reachedEnd} from './arrival';
 
 export const OFF_ROUTE_S = 5;
@@ -40,10 +41,13 @@ export class Journey {
   private joinedAtM = 0;
   private previousAt: number | null = null;
   private stoodS = 0;
+  /** False once even an estimate has run out, when a countdown would only stand still. */
+  private located = false;
 
   constructor(
     readonly destination: Destination,
     route: Route | null,
+    private readonly reviser: StepReviser,
     nextRequestId: () => number,
   ) {
     this.pin = positionOf(destination);
@@ -55,7 +59,18 @@ export class Journey {
 
   /** Whether the car is on the route, so that its turns may be spoken. */
   get onCourse(): boolean {
-    return this.state === 'navigating' && !!this.progress?.onRoute;
+    return (
+      this.state === 'navigating' && this.located && !!this.progress?.onRoute
+    );
+  }
+
+  /** The car has yet to reach the route, as from a car park. */
+  get awayFromRoute(): boolean {
+    return (
+      this.state === 'joining' &&
+      this.located &&
+      (this.progress?.offM ?? 0) > OFF_ROUTE_M
+    );
   }
 
   get view(): GuidanceView {
@@ -95,6 +110,7 @@ export class Journey {
     const elapsedS = Math.max(0, car.at - (this.previousAt ?? car.at)) / 1000;
     this.previousAt = car.at;
     this.stoodS = car.moving ? 0 : this.stoodS + elapsedS;
+    this.located = car.trusted || car.estimated;
     this.takeReply(car);
     const {progress, itinerary} = this;
     progress?.update(car, this.state === 'joining' || this.requests.failed);
@@ -105,6 +121,7 @@ export class Journey {
     if (!progress || !itinerary) {
       return car.trusted ? this.requests.ask(car) : null;
     }
+    this.reviser.update(itinerary, progress.alongM, car.at);
     if (progress.onRoute) {
       this.keepCourse(progress);
       this.next = itinerary.update(progress, car);

@@ -39,8 +39,9 @@ export class SpeechQueue {
     return this.enabled && !this.call && !this.speaking;
   }
 
-  get inCall(): boolean {
-    return this.call !== null;
+  /** A turn's last prompt may also cut off anything that is not a turn. */
+  get freeForTurn(): boolean {
+    return this.enabled && !this.call && this.current?.kind !== 'turn';
   }
 
   get current(): Prompt | null {
@@ -96,6 +97,7 @@ export class SpeechQueue {
   }
 
   say(prompt: Prompt): void {
+    this.hush();
     const {text, seconds} = this.phrase(prompt);
     const until = this.at + (LEAD_IN_S + seconds + PAUSE_S) * 1000;
     this.speaking = {prompt, until};

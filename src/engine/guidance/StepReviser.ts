@@ -1,60 +1,100 @@
 import type {RoadGraph} from '@/engine/graph';
 import type {Job} from '@/engine/jobs/job';
 import {RouteLine} from '@/engine/steps/RouteLine';
-import {reviseSteps} from '@/engine/steps/reviseSteps';
-import type {Step} from '@/models/Route';
+import {type Revision, reviseSteps} from '@/engine/steps/reviseSteps';
 
 import type {Itinerary} from './Itinerary';
 
-const BEHIND_M = 250;
+/** A stretch begins this far back, so that its first junction is seen whole. */
+const OVERLAP_M = 250;
 const AHEAD_M = 3500;
-/** The stretch ahead is derived again when this little of it is left. */
-const RESERVE_M = 2200;
-/** The work is spread over several fixes, so that none of them is slow. */
-const SLICES_PER_UPDATE = 8;
+/** With the same roads, the next stretch is derived when this little is left of the last. */
+const RESERVE_M = 2300;
+/** The work is spread over many fixes; a new route's first stretch over a few. */
+const SLICES_PER_UPDATE = 1;
+const FIRST_SLICES_PER_UPDATE = 30;
+/** How long a new route's early prompts wait for that first stretch. */
+const FIRST_WAIT_S = 2;
+
+interface Revising {
+  itinerary: Itinerary;
+  line: RouteLine;
+  since: number;
+  job: Job<Revision> | null;
+  revised: boolean;
+  /** Detailed roads have given every step up to here; and how far they were last tried. */
+  settledM: number;
+  triedM: number;
+}
 
 /**
  * Keeps the steps ahead derived from the detailed roads around the car. A route
  * may have been made before they were stored, or from major roads alone.
  */
 export class StepReviser {
-  private itinerary: Itinerary | null = null;
-  private line: RouteLine | null = null;
   private graph: RoadGraph | null = null;
-  private job: Job<Step[]> | null = null;
-  private revisedToM = -Infinity;
+  private current: Revising | null = null;
 
   setRoads(graph: RoadGraph | null): void {
-    if (graph !== this.graph) {
-      this.graph = graph;
-      this.revisedToM = -Infinity;
+    if (graph !== this.graph && this.current) {
+      this.current.triedM = -Infinity;
+    }
+    this.graph = graph;
+  }
+
+  /** Whether the first steps are about to change. */
+  isPending(at: number): boolean {
+    const {current} = this;
+    return (
+      !!current && !current.revised && at - current.since < FIRST_WAIT_S * 1000
+    );
+  }
+
+  update(itinerary: Itinerary, alongM: number, at: number): void {
+    const current = this.revising(itinerary, at);
+    current.job ??= this.nextJob(current, alongM);
+    const slices = current.revised
+      ? SLICES_PER_UPDATE
+      : FIRST_SLICES_PER_UPDATE;
+    for (let slice = 0; current.job && slice < slices; slice++) {
+      const result = current.job.next();
+      if (result.done) {
+        current.job = null;
+        current.revised = true;
+        current.settledM = Math.max(current.settledM, result.value.settledM);
+        itinerary.revise(result.value.steps);
+      }
     }
   }
 
-  update(itinerary: Itinerary, alongM: number): void {
-    if (itinerary !== this.itinerary) {
-      this.itinerary = itinerary;
-      this.line = this.job = null;
-      this.revisedToM = -Infinity;
+  private revising(itinerary: Itinerary, at: number): Revising {
+    if (this.current?.itinerary !== itinerary) {
+      this.current = {
+        itinerary,
+        line: new RouteLine(itinerary.route.polyline),
+        since: at,
+        job: null,
+        revised: false,
+        settledM: 0,
+        triedM: -Infinity,
+      };
     }
-    const {route} = itinerary;
-    if (!this.job && this.graph && alongM + RESERVE_M > this.revisedToM) {
-      const line = (this.line ??= new RouteLine(route.polyline));
-      this.revisedToM = alongM + AHEAD_M;
-      this.job = reviseSteps(
-        route.steps,
-        line,
-        this.graph,
-        Math.max(0, alongM - BEHIND_M),
-        Math.min(line.lengthM, this.revisedToM),
-      );
+    return this.current;
+  }
+
+  private nextJob(current: Revising, alongM: number): Job<Revision> | null {
+    const {itinerary, line, settledM, triedM} = current;
+    const wantedM = Math.min(line.lengthM, alongM + RESERVE_M);
+    if (!this.graph || Math.max(settledM, triedM) >= wantedM) {
+      return null;
     }
-    for (let slice = 0; this.job && slice < SLICES_PER_UPDATE; slice++) {
-      const result = this.job.next();
-      if (result.done) {
-        this.job = null;
-        itinerary.revise({...route, steps: result.value});
-      }
-    }
+    current.triedM = Math.min(line.lengthM, alongM + AHEAD_M);
+    return reviseSteps(
+      itinerary.route.steps,
+      line,
+      this.graph,
+      Math.max(0, Math.max(alongM, settledM) - OVERLAP_M),
+      current.triedM,
+    );
   }
 }

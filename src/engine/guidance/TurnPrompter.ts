@@ -1,48 +1,59 @@
-import {clamp} from '@/engine/geo/measure';
 import type {CarState} from '@/engine/matching/CarState';
+import {isMerge, sideOf} from '@/engine/steps/maneuver';
 import type {Step} from '@/models/Route';
 
 import type {NextTurn} from './GuidanceView';
+import {SAME_STEP_M} from './Itinerary';
 import type {Prompt, TurnPrompt} from './Prompt';
 import {LEAD_IN_S, type SpeechQueue} from './SpeechQueue';
+import {TOWN_MS, earlyM, nearM, nowM, paceOf} from './promptTiming';
 
-const TOWN_MS = 12;
-const MOTORWAY_MS = 30;
-/** Seconds before the turn, in town and on a motorway. */
-const EARLY_S = [55, 65] as const;
-const NEAR_S = [18, 30] as const;
-/** Left for the driver once the last prompt has ended. */
-const REACT_S = [2.5, 4] as const;
-const NOW_MIN_M = 30;
-const NOW_MAX_M = 270;
-/** A queue may move off at any moment, so prompts assume at least this speed. */
-const MIN_PACE_MS = 8;
-/** Between two prompts with a distance for the same turn. */
-const REPEAT_GAP_S = 12;
+/** A turn is told again no sooner than this, and with no more than this share of its distance left. */
+const REPEAT_GAP_S = 14;
+const REPEAT_SHARE = 0.6;
+/** The last prompt leaves out a name that was said within this. */
+const NAME_KEPT_S = 45;
 /** "Continue for…" is for stretches longer than this. */
 const LONG_STRETCH_M = 2500;
-/** The same manoeuvre, derived again from better road data, lies within this. */
-const SAME_STEP_M = 30;
+/** Stands in for the last prompt's length while that is still far off. */
+const TYPICAL_SENTENCE_S = 4;
 
-const Stage = {none: 0, continue: 1, early: 2, near: 3, now: 4} as const;
+const Stage = {none: 0, far: 1, early: 2, near: 3, now: 4} as const;
 
+/** What has been said of one step. */
 interface Told {
   step: Step;
   stage: number;
-  /** When a prompt for it last began, and whether one has named the road. */
+  /** When, and how far before the turn, its last prompt began. */
   at: number;
-  named: boolean;
+  toTurnM: number;
 }
 
-const bySpeed = (
-  [town, motorway]: readonly [number, number],
-  speedMs: number,
-): number =>
-  town +
-  (motorway - town) *
-    clamp((speedMs - TOWN_MS) / (MOTORWAY_MS - TOWN_MS), 0, 1);
+/** The car's approach to the next turn at one instant. */
+interface Approach {
+  at: number;
+  next: NextTurn;
+  told: Told;
+  alongM: number;
+  toTurnM: number;
+  speedMs: number;
+}
 
-const kindOf = ({maneuver}: Step): string => maneuver.replace(/^\w+-/, '');
+/** What a driver remembers of an instruction. A change in it is worth telling. */
+const gistOf = ({maneuver, roundaboutExit}: Step): string =>
+  /^(uturn|roundabout)/.test(maneuver)
+    ? `${maneuver} ${roundaboutExit}`
+    : (sideOf(maneuver) ?? maneuver);
+
+/** The distance at the moment when the voice begins. */
+const plainPrompt = ({next, toTurnM, speedMs}: Approach): TurnPrompt => ({
+  kind: 'turn',
+  step: next.step,
+  distanceM: toTurnM - speedMs * LEAD_IN_S,
+  brief: false,
+  laneHint: false,
+  then: null,
+});
 
 /**
  * Decides, afresh on each fix, whether the next turn is due a prompt. Nothing
@@ -51,6 +62,8 @@ const kindOf = ({maneuver}: Step): string => maneuver.replace(/^\w+-/, '');
 export class TurnPrompter {
   private told: Told | null = null;
   private repeating = false;
+  /** Carries on through a tunnel, where nothing measures it. */
+  private speedMs = TOWN_MS;
 
   constructor(private readonly speech: SpeechQueue) {}
 
@@ -64,90 +77,87 @@ export class TurnPrompter {
     this.repeating = true;
   }
 
-  /** Speaks if a prompt is due. Returns the seconds free for other sentences. */
-  update(next: NextTurn, alongM: number, car: CarState): number {
-    const told = this.toldOf(next.step);
-    if (!this.speech.free) {
-      return 0;
-    }
-    const speedMs = car.moving ? (car.speedMs ?? TOWN_MS) : 0;
-    const paceMs = Math.max(speedMs, MIN_PACE_MS);
+  /**
+   * Speaks if a prompt is due, or with `urgentOnly`, if the last one is. Returns
+   * the seconds that are free for other sentences.
+   */
+  update(
+    next: NextTurn,
+    alongM: number,
+    car: CarState,
+    urgentOnly: boolean,
+  ): number {
+    this.speedMs = car.speedMs ?? this.speedMs;
+    const told = this.toldOf(next.step, alongM);
     const toTurnM = next.step.atM - alongM;
-    const turn = (distanceM: number | null): TurnPrompt => ({
-      kind: 'turn',
-      step: next.step,
-      distanceM,
-      brief: false,
-      laneHint: false,
-      then: null,
-    });
-    const say = (stage: number, prompt: Prompt): number => {
-      this.speech.say(prompt);
-      this.repeating = false;
-      told.stage = Math.max(told.stage, stage);
-      if (prompt.kind === 'turn') {
-        told.at = car.at;
-        told.named = true;
-      }
-      return 0;
-    };
-    if ((told.stage === Stage.now && !this.repeating) || toTurnM < 0) {
-      return Infinity;
+    if (toTurnM < 0 || (told.stage === Stage.now && !this.repeating)) {
+      return next.then ? 0 : Infinity;
     }
+    if (!this.speech.freeForTurn) {
+      return 0;
+    }
+    const speedMs = car.moving ? this.speedMs : 0;
+    const approach = {at: car.at, next, told, alongM, toTurnM, speedMs};
+    const arriving = next.step.maneuver === 'arrive';
+    const sentenceS =
+      toTurnM > nearM(speedMs)
+        ? TYPICAL_SENTENCE_S
+        : this.speech.secondsFor({...this.lastPrompt(approach), then: null});
+    const spareM = toTurnM - nowM(speedMs, arriving ? 0 : sentenceS);
+    if (spareM <= 0) {
+      return arriving
+        ? Infinity
+        : this.say(approach, Stage.now, this.lastPrompt(approach, sentenceS));
+    }
+    const quietS = spareM / Math.max(speedMs, paceOf(0) / 2);
+    // A merge leaves no choice to prepare for.
+    return this.speech.free && !urgentOnly && !isMerge(next.step)
+      ? this.sayInAdvance(approach, quietS)
+      : quietS;
+  }
 
-    const heardAtM = toTurnM - speedMs * LEAD_IN_S;
-    const nearM = paceMs * bySpeed(NEAR_S, paceMs);
-    const earlyM = paceMs * bySpeed(EARLY_S, paceMs);
-    const last = {
-      ...turn(null),
-      brief: told.named && car.at - told.at < 4 * REPEAT_GAP_S * 1000,
+  private lastPrompt(approach: Approach, sentenceS = 0): TurnPrompt {
+    const {at, next, told, alongM, toTurnM, speedMs} = approach;
+    const plain = plainPrompt(approach);
+    // With another street still to pass, "turn left" alone would mean that one.
+    const toDecoyM = (next.step.decoyAtM ?? -Infinity) - alongM;
+    return {
+      ...plain,
+      distanceM: toDecoyM > speedMs * (LEAD_IN_S + 1) ? plain.distanceM : null,
+      brief:
+        (at - told.at < NAME_KEPT_S * 1000 && !this.repeating) ||
+        speedMs * sentenceS > toTurnM,
       then: next.then,
     };
-    const arriving = next.step.maneuver === 'arrive';
-    const nowM =
-      arriving || toTurnM > 2 * nearM
-        ? NOW_MIN_M
-        : clamp(
-            speedMs *
-              (this.speech.secondsFor({...last, then: null}) +
-                bySpeed(REACT_S, speedMs)),
-            NOW_MIN_M,
-            NOW_MAX_M,
-          );
-    if (toTurnM <= nowM) {
-      if (arriving) {
-        return Infinity;
-      }
-      // With another street still to pass, "turn left" alone would mean that one.
-      const toDecoyM = (next.step.decoyAtM ?? -Infinity) - alongM;
-      const ambiguous = toDecoyM > speedMs * LEAD_IN_S + speedMs;
-      return say(Stage.now, ambiguous ? {...last, distanceM: heardAtM} : last);
-    }
+  }
 
-    const quietS = (toTurnM - nowM) / Math.max(speedMs, MIN_PACE_MS / 2);
+  private sayInAdvance(approach: Approach, quietS: number): number {
+    const {at, next, told, toTurnM, speedMs} = approach;
+    const first = told.stage === Stage.none || this.repeating;
     const stage =
-      toTurnM <= nearM
+      toTurnM <= nearM(speedMs)
         ? Stage.near
-        : toTurnM <= Math.max(earlyM, told.stage ? 0 : LONG_STRETCH_M)
+        : toTurnM <= earlyM(speedMs)
           ? Stage.early
-          : Stage.continue;
-    const rested = car.at - told.at >= REPEAT_GAP_S * 1000;
-    if (!this.repeating && (stage <= told.stage || !rested)) {
+          : Stage.far;
+    // A prompt just short of the near one would crowd it out, so it takes its place.
+    const nearSoon = toTurnM * REPEAT_SHARE < nearM(speedMs);
+    const due =
+      first ||
+      (stage > told.stage &&
+        at - told.at >= REPEAT_GAP_S * 1000 &&
+        toTurnM <= told.toTurnM * REPEAT_SHARE &&
+        (stage === Stage.near ||
+          (!nearSoon && next.step.maneuver !== 'arrive')));
+    if (!due) {
       return quietS;
     }
-    if (stage === Stage.continue && !this.repeating) {
-      return toTurnM > 1.3 * earlyM
-        ? say(stage, {kind: 'continue', distanceM: heardAtM})
-        : quietS;
-    }
-    const nearSoon = toTurnM - nearM < paceMs * REPEAT_GAP_S;
-    if (stage === Stage.early && nearSoon && told.stage && !this.repeating) {
-      return quietS;
+    const plain = plainPrompt(approach);
+    if (toTurnM > LONG_STRETCH_M && stage === Stage.far && !this.repeating) {
+      return this.say(approach, stage, {kind: 'continue', distanceM: toTurnM});
     }
     // The fullest wording that will be over before the last prompt is due.
-    const plain = turn(heardAtM);
-    const near = stage === Stage.near || nearSoon;
-    const wordings = near
+    const wordings = nearSoon
       ? [
           {...plain, laneHint: true, then: next.then},
           {...plain, laneHint: true},
@@ -157,27 +167,45 @@ export class TurnPrompter {
     const prompt = wordings.find(
       wording => this.speech.secondsFor(wording) + 1 <= quietS,
     );
-    return prompt
-      ? say(
-          near ? Stage.near : toTurnM > 1.3 * earlyM ? Stage.continue : stage,
-          prompt,
-        )
-      : quietS;
+    return prompt ? this.say(approach, stage, prompt) : quietS;
   }
 
-  private toldOf(step: Step): Told {
+  private say({at, told, toTurnM}: Approach, stage: number, prompt: Prompt): 0 {
+    this.speech.say(prompt);
+    this.repeating = false;
+    told.stage = Math.max(told.stage, stage);
+    if (prompt.kind === 'turn') {
+      told.at = at;
+      told.toTurnM = toTurnM;
+    }
+    return 0;
+  }
+
+  /** A step that is derived again from better road data keeps what was said of it. */
+  private toldOf(step: Step, alongM: number): Told {
     const {told} = this;
     if (told?.step === step) {
       return told;
     }
+    const shiftM = told ? step.atM - told.step.atM : Infinity;
     const same =
       told &&
-      Math.abs(told.step.atM - step.atM) <= SAME_STEP_M &&
-      kindOf(told.step) === kindOf(step) &&
-      step.atM < told.step.atM + told.step.distanceM;
+      Math.abs(shiftM) <= SAME_STEP_M &&
+      shiftM <= told.step.distanceM / 2 &&
+      gistOf(told.step) === gistOf(step);
+    // A far turn that proves to be a bend needs no second "continue".
+    const stillFar =
+      told?.stage === Stage.far &&
+      told.step.atM > alongM &&
+      step.atM - alongM > LONG_STRETCH_M;
     this.told = same
       ? {...told, step}
-      : {step, stage: Stage.none, at: -Infinity, named: false};
+      : {
+          step,
+          stage: stillFar ? Stage.far : Stage.none,
+          at: -Infinity,
+          toTurnM: Infinity,
+        };
     return this.told;
   }
 }

@@ -174,7 +174,6 @@ export function favourNextTurn(step: Step, following: Step): Step {
     !step.lanes ||
     !side ||
     lit.length < 2 ||
-    following.maneuver.startsWith('merge') ||
     !isFollowedClosely(step, following)
   ) {
     return step;

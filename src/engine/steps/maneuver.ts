@@ -37,6 +37,11 @@ export function maneuverOfTurn(turnDeg: number): Maneuver {
   return `${kind}-${sideOfTurn(turnDeg)}`;
 }
 
+export const isMerge = ({maneuver}: Pick<Step, 'maneuver'>): boolean =>
+  maneuver.startsWith('merge');
+
+/** Whether a second manoeuvre needs preparing for during the first. */
 export const isFollowedClosely = (step: Step, following: Step): boolean =>
+  !isMerge(following) &&
   following.atM - step.endM <=
-  (/^(exit|keep|ramp|merge)/.test(step.maneuver) ? FAST_CLOSE_M : CLOSE_M);
+    (/^(exit|keep|ramp|merge)/.test(step.maneuver) ? FAST_CLOSE_M : CLOSE_M);

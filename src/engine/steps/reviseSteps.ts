@@ -13,6 +13,12 @@ const MARGIN_M = 100;
 /** Old and new are joined where neither has a manoeuvre this near. */
 const CLEAR_M = 30;
 
+export interface Revision {
+  steps: Step[];
+  /** The roads lay under the line without a break from the stretch's start to here. */
+  settledM: number;
+}
+
 function clearSpot(steps: Step[], atM: number, direction: 1 | -1): number {
   for (;;) {
     const blocking = steps.find(
@@ -35,8 +41,9 @@ export function* reviseSteps(
   graph: RoadGraph,
   fromM: number,
   toM: number,
-): Job<Step[]> {
+): Job<Revision> {
   let turns = steps.slice(1, -1);
+  let settledM = fromM;
   for (const run of yield* layLine(graph, line, fromM, toM)) {
     const fresh = yield* stepsOf(yield* turnsOnRoads({graph, line, run}), line);
     const both = [...turns, ...fresh];
@@ -46,6 +53,9 @@ export function* reviseSteps(
         ? clearSpot(both, endOf(run) - MARGIN_M, -1)
         : Infinity;
     if (firstM < lastM) {
+      if (run.fromM === fromM) {
+        settledM = Math.min(lastM, line.lengthM);
+      }
       turns = [
         ...turns.filter(step => step.atM < firstM),
         ...fresh.filter(step => step.atM >= firstM && step.atM <= lastM),
@@ -53,5 +63,8 @@ export function* reviseSteps(
       ];
     }
   }
-  return finishSteps([steps[0], ...turns, steps[steps.length - 1]]);
+  return {
+    steps: finishSteps([steps[0], ...turns, steps[steps.length - 1]]),
+    settledM,
+  };
 }

@@ -15,6 +15,7 @@ import {
   MEDIAN_M,
   SLIGHT_DEG,
   U_TURN_DEG,
+  isMerge,
   maneuverOfTurn,
   sideOf,
   sideOfTurn,
@@ -174,7 +175,8 @@ function add(course: Course, all: Found[], found: Found): void {
     return;
   }
   if (
-    last?.draft.maneuver.startsWith('merge') &&
+    last &&
+    isMerge(last.draft) &&
     found.draft.atM - last.draft.atM < WEAVE_M
   ) {
     all.pop();
@@ -217,6 +219,9 @@ export function* turnsOnRoads(course: Course): Job<Draft[]> {
       chooses
         ? {
             ...draft,
+            sameStreet:
+              !!draft.street &&
+              draft.street.name === graph.tags(run.arcs[index]).name,
             lanes: lanesBefore(course, index, draft, afterM),
             decoyAtM: decoyBefore(course, index, draft, afterM),
           }

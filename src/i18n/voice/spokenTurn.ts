@@ -3,6 +3,7 @@ import type {TurnPrompt} from '@/engine/guidance/Prompt';
 import {
   SLIGHT_DEG,
   U_TURN_DEG,
+  isMerge,
   sideOf,
   sideOfTurn,
 } from '@/engine/steps/maneuver';
@@ -96,7 +97,10 @@ function withRoad(speaker: Speaker, step: Step, action: string): string {
   if (place || (road && step.maneuver.startsWith('exit'))) {
     return t('voice:toward', {action, place: place ?? road});
   }
-  return road ? t('voice:onto', {action, road}) : action;
+  const stays = step.sameStreet && !isMerge(step);
+  return road
+    ? t(stays ? 'voice:stayOn' : 'voice:onto', {action, road})
+    : action;
 }
 
 /** Null where every lane will do, or where the right ones take too many words. */
