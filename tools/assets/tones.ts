@@ -21,7 +21,7 @@ export const MELODIES: Record<string, Note[]> = {
     [784, 0.13],
     [1175, 0.24],
   ],
-  silence: [[0, 0.25]],
+  silence: [[0, 0.6]],
 };
 
 function samplesOf([hertz, seconds]: Note): number[] {

@@ -8,6 +8,7 @@ export interface BackgroundListener {
 }
 
 export interface Background {
+  isInFront(): boolean;
   /** Keeps location, audio and the clock running until it is unsubscribed. */
   keepRunning(listener: BackgroundListener): Unsubscribe;
 }

@@ -4,5 +4,9 @@ import type {CarLink} from './CarLink';
 
 /** A page is never told about a car. */
 export function createCarLink(_services: Services): CarLink {
-  return {pairedDevices: async () => [], onConnect: () => () => undefined};
+  return {
+    pairedDevices: async () => [],
+    allowNotifications: async () => false,
+    onConnect: () => () => undefined,
+  };
 }

@@ -1,7 +1,32 @@
+import {
+  CachesDirectoryPath,
+  exists,
+  mkdir,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import Share from 'react-native-share';
+
 import type {Services} from '@/services/Services';
 
 import type {Exporter} from './Exporter';
 
 export function createExporter(_services: Services): Exporter {
-  throw new Error('exporter is not built yet');
+  // The share library can hand out only what lies in the cache.
+  const folder = `${CachesDirectoryPath}/export`;
+  return {
+    async shareCsv(fileName, content) {
+      // The receiving app reads after the sheet has closed, so a file stays until the next.
+      if (await exists(folder)) {
+        await unlink(folder);
+      }
+      await mkdir(folder);
+      await writeFile(`${folder}/${fileName}`, content, 'utf8');
+      await Share.open({
+        url: `file://${folder}/${encodeURIComponent(fileName)}`,
+        type: 'text/csv',
+        failOnCancel: false,
+      });
+    },
+  };
 }

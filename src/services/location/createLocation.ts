@@ -1,7 +1,11 @@
+import {Platform} from 'react-native';
+
 import type {Services} from '@/services/Services';
 
 import type {LocationService} from './LocationService';
+import {androidReceiver} from './androidReceiver';
+import {iosReceiver} from './iosReceiver';
+import {shareReceiver} from './shareReceiver';
 
-export function createLocation(_services: Services): LocationService {
-  throw new Error('location is not built yet');
-}
+export const createLocation = (_services: Services): LocationService =>
+  shareReceiver(Platform.OS === 'ios' ? iosReceiver() : androidReceiver());

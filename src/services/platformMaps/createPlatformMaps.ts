@@ -1,7 +1,20 @@
+import {Platform} from 'react-native';
+
 import type {Services} from '@/services/Services';
 
-import type {PlatformMaps} from './PlatformMaps';
+import {iosModule} from '../../../modules/windshield';
+import type {PlatformMaps, PlatformPoint} from './PlatformMaps';
 
-export function createPlatformMaps(_services: Services): PlatformMaps {
-  throw new Error('platformMaps is not built yet');
+const point = ({lat, lon}: PlatformPoint): PlatformPoint => ({lat, lon});
+
+export function createPlatformMaps(_services: Services): PlatformMaps | null {
+  if (Platform.OS !== 'ios') {
+    return null;
+  }
+  const native = iosModule();
+  return {
+    directions: (from, to, avoidTolls, avoidHighways) =>
+      native.directions(point(from), point(to), avoidTolls, avoidHighways),
+    search: (query, near) => native.search(query, point(near)),
+  };
 }

@@ -1,5 +1,5 @@
 import type {Services} from '@/services/Services';
-import {SPOKEN_TAGS} from '@/services/voice/chooseVoice';
+import {recognitionTag} from '@/services/voice/chooseVoice';
 
 import {Dictation} from './Dictation';
 import type {Speech, SpeechAccess} from './Speech';
@@ -38,7 +38,7 @@ export function createSpeech(_services: Services): Speech {
       const recognizer = Recognition && new Recognition();
       const dictation = new Dictation(listener, () => recognizer?.abort());
       if (recognizer) {
-        recognizer.lang = SPOKEN_TAGS[locale][0];
+        recognizer.lang = recognitionTag(locale);
         recognizer.interimResults = true;
         recognizer.onstart = () => dictation.started();
         recognizer.onresult = ({results}) =>

@@ -1,7 +1,17 @@
 import type {Services} from '@/services/Services';
 
+import {phoneModule} from '../../../modules/windshield';
 import type {Thermal} from './Thermal';
 
 export function createThermal(_services: Services): Thermal {
-  throw new Error('thermal is not built yet');
+  const native = phoneModule();
+  return {
+    watch(listener) {
+      const changes = native.addListener('onThermal', ({state}) =>
+        listener(state),
+      );
+      listener(native.thermalState());
+      return () => changes.remove();
+    },
+  };
 }

@@ -10,7 +10,7 @@ export interface SystemVoice {
  * The spoken languages that can read each locale's text, best first. Hong Kong
  * prefers Cantonese, which must never read for the other two.
  */
-export const SPOKEN_TAGS: Record<Locale, string[]> = {
+const SPOKEN_TAGS: Record<Locale, string[]> = {
   en: ['en-US', 'en-GB', 'en'],
   'zh-Hans': ['zh-CN', 'cmn-CN', 'zh-SG', 'zh-TW', 'cmn', 'zh'],
   'zh-Hant': ['zh-TW', 'cmn-TW', 'zh-CN', 'cmn', 'zh'],
@@ -23,11 +23,48 @@ export const SPOKEN_TAGS: Record<Locale, string[]> = {
   pt: ['pt-BR', 'pt'],
 };
 
-export function chooseVoice<Candidate extends SystemVoice>(
-  voices: Candidate[],
-  locale: Locale,
-): Candidate | undefined {
-  return SPOKEN_TAGS[locale]
-    .flatMap(tag => voices.filter(({language}) => language.startsWith(tag)))
-    .at(0);
+const CANTONESE = /^(yue|zh-(.+-)?(hk|mo)$)/;
+/** Android's voices that send the text to a server. */
+const REMOTE = /network/i;
+/** Apple's novelty and robotic voices, which its list puts first. */
+const UNFIT = /speech\.synthesis\.voice|eloquence/i;
+
+/** Lower case and without a script, as in `cmn-cn`. */
+const plain = (tag: string): string =>
+  tag
+    .toLowerCase()
+    .replace(/_/g, '-')
+    .replace(/-#?han[st]/, '');
+
+function speaks(language: string, wanted: string): boolean {
+  return (
+    `${language}-`.startsWith(`${wanted}-`) &&
+    CANTONESE.test(language) === CANTONESE.test(wanted)
+  );
 }
+
+const merit = ({identifier, quality}: SystemVoice): number =>
+  UNFIT.test(identifier) ? 0 : quality === 'Enhanced' ? 2 : 1;
+
+/** `accents` are the phone's own languages: a driver in Britain hears a British voice. */
+export function chooseVoice(
+  voices: SystemVoice[],
+  locale: Locale,
+  accents: string[],
+): SystemVoice | undefined {
+  const best = voices
+    .filter(({identifier}) => !REMOTE.test(identifier))
+    .sort((a, b) => merit(b) - merit(a));
+  return spokenTags(locale, accents)
+    .map(tag => best.find(({language}) => speaks(plain(language), plain(tag))))
+    .find(voice => voice !== undefined);
+}
+
+const spokenTags = (locale: Locale, accents: string[]): string[] => [
+  ...accents.filter(tag => new RegExp(`^${locale}-[A-Z]{2}$`).test(tag)),
+  ...SPOKEN_TAGS[locale],
+];
+
+/** A tag that every recognizer knows. */
+export const recognitionTag = (locale: Locale): string =>
+  SPOKEN_TAGS[locale][0];

@@ -1,7 +1,81 @@
+import {
+  type AudioPlayer,
+  createAudioPlayer,
+  setAudioModeAsync,
+} from 'expo-audio';
+import * as Speech from 'expo-speech';
+
+import silence from '@/assets/sounds/silence.wav';
 import type {Services} from '@/services/Services';
+import {inTurns} from '@/services/inTurns';
+import {onReturn} from '@/services/onAppState';
 
+import {phoneModule} from '../../../modules/windshield';
 import type {Voice} from './Voice';
+import {type SystemVoice, chooseVoice} from './chooseVoice';
+import {TONES} from './tones';
+import {voiceOver} from './voiceOver';
 
-export function createVoice(_services: Services): Voice {
-  throw new Error('voice is not built yet');
+const LEAD_IN_MS = 500;
+const HOLD_MS = 400;
+
+export function createVoice({device}: Services): Voice {
+  const native = phoneModule();
+  const inTurn = inTurns();
+  const players = new Map<number, AudioPlayer>();
+  let voices: SystemVoice[] = [];
+  let modeIsSet = false;
+
+  // The driver may have been to the system's settings to install one.
+  onReturn(() => (voices = []));
+
+  async function sound(source: number): Promise<void> {
+    const player =
+      players.get(source) ??
+      createAudioPlayer(source, {keepAudioSessionActive: true});
+    if (players.has(source)) {
+      await player.seekTo(0);
+    }
+    players.set(source, player);
+    player.play();
+  }
+
+  async function duck(): Promise<void> {
+    if (!modeIsSet) {
+      // Our module ducks, for speech and tones alike; expo-audio is to leave the focus alone.
+      await setAudioModeAsync({
+        playsInSilentMode: true,
+        shouldPlayInBackground: true,
+        interruptionMode: 'mixWithOthers',
+      });
+      modeIsSet = true;
+    }
+    await native.setDucking(true);
+    await sound(silence);
+  }
+
+  return voiceOver({
+    leadInMs: LEAD_IN_MS,
+    holdMs: HOLD_MS,
+    async findVoice(locale) {
+      if (voices.length === 0) {
+        voices = await Speech.getAvailableVoicesAsync();
+      }
+      return chooseVoice(voices, locale, device.languageTags)?.identifier;
+    },
+    // By identifier only: Android cannot read a language tag that has a region.
+    speak: (text, voice, volume, onEnd) =>
+      Speech.speak(text, {
+        voice,
+        volume,
+        onDone: () => onEnd(true),
+        onStopped: () => onEnd(false),
+        onError: () => onEnd(false),
+      }),
+    hush: () => void Speech.stop(),
+    play: tone => inTurn(() => sound(TONES[tone])),
+    setDucking: ducking =>
+      inTurn(ducking ? duck : () => native.setDucking(false)),
+    isInCall: () => native.isInCall(),
+  });
 }

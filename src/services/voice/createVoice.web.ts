@@ -21,7 +21,7 @@ async function localVoices(): Promise<SpeechSynthesisVoice[]> {
   return speechSynthesis.getVoices().filter(voice => voice.localService);
 }
 
-export function createVoice(_services: Services): Voice {
+export function createVoice({device}: Services): Voice {
   return voiceOver({
     leadInMs: 0,
     holdMs: 0,
@@ -31,7 +31,7 @@ export function createVoice(_services: Services): Voice {
         language: lang,
         quality: 'Default',
       }));
-      return chooseVoice(voices, locale)?.identifier;
+      return chooseVoice(voices, locale, device.languageTags)?.identifier;
     },
     speak(text, identifier, volume, onEnd) {
       const voice = speechSynthesis

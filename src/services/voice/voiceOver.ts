@@ -27,13 +27,15 @@ export function voiceOver(speaker: Loudspeaker): Voice {
   let duckedSince: number | null = null;
   let toneEndsAt = 0;
 
+  /** Ducks other audio, and answers how much of the lead-in is still to pass. */
   function duck(): number {
     clearTimeout(release);
     if (duckedSince === null) {
       duckedSince = Date.now();
       speaker.setDucking(true);
     }
-    return duckedSince;
+    const elapsed = Math.max(0, Date.now() - duckedSince);
+    return Math.max(0, speaker.leadInMs - elapsed);
   }
 
   function releaseWhenQuiet(): void {
@@ -92,9 +94,9 @@ export function voiceOver(speaker: Loudspeaker): Voice {
         end(mine, finished ? 'spoken' : 'stopped'),
       );
     };
-    const leadIn = duck() + speaker.leadInMs - Date.now();
-    if (leadIn > 0) {
-      mine.timer = setTimeout(begin, Math.min(leadIn, speaker.leadInMs));
+    const wait = duck();
+    if (wait > 0) {
+      mine.timer = setTimeout(begin, wait);
     } else {
       begin();
     }
@@ -125,10 +127,14 @@ export function voiceOver(speaker: Loudspeaker): Voice {
           .catch(() => end(mine, 'noVoice'));
       }),
     play(tone) {
-      duck();
-      toneEndsAt = Date.now() + LONGEST_TONE_MS;
+      const wait = duck();
+      toneEndsAt = Date.now() + wait + LONGEST_TONE_MS;
       releaseWhenQuiet();
-      speaker.play(tone);
+      if (wait > 0) {
+        setTimeout(() => speaker.play(tone), wait);
+      } else {
+        speaker.play(tone);
+      }
     },
     stop: () => end(sentence, 'stopped'),
     onInterruption(listener) {
