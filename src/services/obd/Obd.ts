@@ -1,12 +1,49 @@
 import type {ObdSample} from '@/models/ObdSample';
 import type {Unsubscribe} from '@/services/Unsubscribe';
 
+export const SCAN_MS = 15_000;
+
+export interface Adapter {
+  id: string;
+  name: string;
+  /** In dBm. A browser does not tell. */
+  rssi: number | null;
+}
+
+export type ObdProblem =
+  | 'bluetoothOff'
+  | 'denied'
+  | 'unsupported'
+  /** Out of range, unplugged, or taken by another app. */
+  | 'unreachable'
+  /** It connects, but does not answer as an ELM327. */
+  | 'noResponse'
+  /** The adapter answers and the car does not, as with the ignition off. */
+  | 'noCar';
+
+export type ObdStatus = 'connecting' | 'connected' | ObdProblem;
+
+export class ObdError extends Error {
+  constructor(readonly problem: ObdProblem) {
+    super(problem);
+  }
+}
+
+export const problemOf = (error: unknown): ObdProblem =>
+  error instanceof ObdError ? error.problem : 'unreachable';
+
 export interface Obd {
+  /** False while a scan would make the system ask for Bluetooth. */
+  isAllowed(): Promise<boolean>;
+  /** Reports the adapters seen so far, for 15 s. Rejects with an `ObdError`. */
+  scan(
+    onFound: (adapters: Adapter[]) => void,
+    signal: AbortSignal,
+  ): Promise<void>;
   /** Connects, and reconnects by itself. Null says that no reading is fresh. */
   watch(
     deviceId: string,
     listener: (sample: ObdSample | null) => void,
+    onStatus?: (status: ObdStatus) => void,
   ): Unsubscribe;
-  /** Call once a second from a clock that runs in the background, where Android pauses timers. */
-  tick(): void;
 }

@@ -1,7 +1,7 @@
 import type {Services} from '@/services/Services';
 
 import type {Obd} from './Obd';
+import {createRadio} from './createRadio';
+import {obdOver} from './obdOver';
 
-export function createObd(_services: Services): Obd {
-  throw new Error('obd is not built yet');
-}
+export const createObd = (_services: Services): Obd => obdOver(createRadio());
