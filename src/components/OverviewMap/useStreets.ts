@@ -30,6 +30,6 @@ export function useStreets(view: Viewport): Streets | undefined {
       return runJob(drawStreets(view, cells.flat()), signal);
     },
   });
-  useEffect(() => roadData.onChange(() => void refetch()), [roadData, refetch]);
+  useEffect(() => roadData.onChange(() => refetch()), [roadData, refetch]);
   return data;
 }

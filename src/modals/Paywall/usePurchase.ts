@@ -38,6 +38,6 @@ export function usePurchase(onUnlocked: () => void): Purchase {
     problem: products.isError ? 'noProducts' : refusal,
     buy: order.mutate,
     restore: () => order.mutate('restore'),
-    reload: () => void products.refetch(),
+    reload: () => products.refetch(),
   };
 }

@@ -1,7 +1,12 @@
 import type {ReactElement} from 'react';
 
-import {Page} from '@/components/Page';
+import type {ScreenProps} from '@/navigation/ScreenParams';
 
-export function RoutePreviewScreen(): ReactElement {
-  return <Page title="RoutePreview">{null}</Page>;
+import {RoutePreview} from './RoutePreview';
+
+export function RoutePreviewScreen({
+  route: {params},
+}: ScreenProps<'RoutePreview'>): ReactElement {
+  // Another destination starts afresh: no old routes, choice or countdown.
+  return <RoutePreview key={JSON.stringify(params)} {...params} />;
 }

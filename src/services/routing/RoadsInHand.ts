@@ -1,4 +1,5 @@
 import type {RoadCell} from '@/engine/roads/cell';
+import type {ServiceFailure} from '@/services/ServiceError';
 import type {Loaded, RoadData} from '@/services/roadData/RoadData';
 
 /** Optional cells are read until the graph has this many edges, which bounds its time and memory. */
@@ -7,6 +8,8 @@ const KEYS_PER_READ = 24;
 
 /** The cells gathered for one trip, and which keys they account for. */
 export class RoadsInHand {
+  /** Goes up whenever the cells change. */
+  version = 0;
   private readonly held = new Map<string, RoadCell>();
   private readonly covered = new Set<string>();
 
@@ -21,18 +24,17 @@ export class RoadsInHand {
   }
 
   async read(layer: RoadCell['layer'], keys: string[]): Promise<void> {
-    const wanted = this.lacking(layer, keys);
+    const wanted = keys.filter(key => !this.covered.has(layer + key));
     this.add(layer, wanted, await this.roadData.stored(layer, wanted));
   }
 
-  /** Resolves to why some are still missing. */
+  /** Also completes the cells at an imported area's edge. Resolves to why some are still missing. */
   async download(
     layer: RoadCell['layer'],
     keys: string[],
-  ): Promise<Loaded<'roads'>['failure']> {
-    const wanted = this.lacking(layer, keys);
-    const loaded = await this.roadData.load(layer, wanted, 'asked');
-    this.add(layer, wanted, loaded);
+  ): Promise<ServiceFailure | null> {
+    const loaded = await this.roadData.load(layer, keys, 'asked');
+    this.add(layer, keys, loaded);
     return loaded.missing.length ? (loaded.failure ?? 'refused') : null;
   }
 
@@ -48,18 +50,17 @@ export class RoadsInHand {
     return edges < EDGE_BUDGET;
   }
 
-  private lacking(layer: string, keys: string[]): string[] {
-    return keys.filter(key => !this.covered.has(layer + key));
-  }
-
   private add(
     layer: string,
     keys: string[],
     {cells, missing}: Loaded<RoadCell['layer']>,
   ): void {
-    // A cell that was dropped from memory and read again is a new object.
     for (const cell of cells) {
-      this.held.set(`${layer} ${cell.sourceId} ${cell.key}`, cell);
+      const place = `${layer} ${cell.datum} ${cell.key}`;
+      if (this.held.get(place) !== cell) {
+        this.held.set(place, cell);
+        this.version++;
+      }
     }
     const absent = new Set(missing);
     for (const key of keys.filter(wanted => !absent.has(wanted))) {

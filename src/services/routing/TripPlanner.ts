@@ -32,15 +32,19 @@ export class TripPlanner {
     private readonly graphOf: (cells: RoadCell[]) => Promise<RoadGraph>,
   ) {}
 
-  /** The first corridor, without a request. True if its plan can stand. */
+  /** The first corridor, without a request. True if its plan can stand in spite of any gaps. */
   async settleOnStored(): Promise<boolean> {
     const [width] = WIDTHS;
     await this.gather(width, false);
+    const {quick} = this.request;
+    if (!quick && !this.hasGaps) {
+      // Nothing is to be spared, and a download may yet complete an area's edge.
+      return false;
+    }
     const best = await this.solve();
-    const mayBeDirect = !this.hasGaps || !!this.request.quick;
     return (
       !!best &&
-      ((mayBeDirect && this.area.isDirect(best, width)) ||
+      ((!!quick && this.area.isDirect(best, width)) ||
         (await this.hasSeenAllShorter(best)))
     );
   }
@@ -67,9 +71,10 @@ export class TripPlanner {
   private async gather(width: Width, mayDownload: boolean): Promise<void> {
     const {area, roads} = this;
     const obtain = async (layer: RoadCell['layer'], keys: string[]) => {
-      await roads.read(layer, keys);
-      if (mayDownload && !this.failure && !roads.covers(layer, keys)) {
+      if (mayDownload && !this.failure) {
         this.failure = await roads.download(layer, keys);
+      } else {
+        await roads.read(layer, keys);
       }
       return roads.covers(layer, keys);
     };
@@ -91,13 +96,13 @@ export class TripPlanner {
 
   private async solve(): Promise<TimedPath | undefined> {
     const {from, to} = this.area;
-    const {cells} = this.roads;
+    const {cells, version} = this.roads;
     // Without an end's own cell, the route would stop at some road nearby.
     const hasEnds = [from, to].every(end =>
       this.roads.covers('roads', keysAround('roads', end, 0)),
     );
-    if (hasEnds && cells.length > this.solvedOn) {
-      this.solvedOn = cells.length;
+    if (hasEnds && version > this.solvedOn) {
+      this.solvedOn = version;
       const graph = await this.graphOf(cells);
       const paths = await runJob(findPaths(graph, from, to, this.request));
       this.plan = paths.length ? {graph, paths} : this.plan;

@@ -7,10 +7,12 @@ import type {
   PlatformMaps,
   PlatformMapsCode,
 } from '@/services/platformMaps/PlatformMaps';
+import type {RoadData} from '@/services/roadData/RoadData';
 
 import type {RouteRequest, RoutingService} from './RoutingService';
 import {askMapKit, routesOfReplies} from './mapKitRoutes';
 import type {DeviceRouting} from './onDevice';
+import {unlessLate} from './unlessLate';
 
 /** Leaves the device time to answer within the 8 s. */
 const DEVICE_JOINS_AFTER_MS = 4000;
@@ -21,7 +23,7 @@ const LONGEST_PAUSE_MS = 480_000;
 export function mapKitFirst(
   maps: PlatformMaps,
   device: DeviceRouting,
-  services: Pick<Services, 'store' | 'network' | 'roadData'>,
+  services: Pick<Services, 'store' | 'network'> & {roadData: RoadData},
 ): RoutingService {
   let pausedUntil = 0;
   let pauseMs = FIRST_PAUSE_MS;
@@ -59,13 +61,7 @@ export function mapKitFirst(
     request: RouteRequest,
   ): Promise<Route[]> {
     const asked = fromMapKit(from, to, request);
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const early = await Promise.race([
-      asked,
-      new Promise<null>(resolve => {
-        timer = setTimeout(() => resolve(null), DEVICE_JOINS_AFTER_MS);
-      }),
-    ]).finally(() => clearTimeout(timer));
+    const early = await unlessLate(asked, DEVICE_JOINS_AFTER_MS);
     if (Array.isArray(early)) {
       return early;
     }

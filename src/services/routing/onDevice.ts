@@ -11,9 +11,10 @@ import type {RoadData} from '@/services/roadData/RoadData';
 import {RoadsInHand} from './RoadsInHand';
 import type {RouteRequest, RoutingService} from './RoutingService';
 import {type Plan, TripPlanner} from './TripPlanner';
+import {unlessLate} from './unlessLate';
 
-/** For this long after the server has let us down, a route on stored cells does not wait for it. */
-const SERVER_DOWN_FOR_MS = 60_000;
+/** How long a moving car waits for downloads that may better a route it already has. */
+const QUICK_WAITS_MS = 3000;
 
 export interface DeviceRouting extends RoutingService {
   /** Routes from stored cells that no download is likely to better, or null. */
@@ -44,7 +45,6 @@ const routesOf = ({graph, paths}: Plan): Promise<Route[]> =>
 /** The router over cells. It takes as long as its downloads do. */
 export function routingOnDevice(roadData: RoadData): DeviceRouting {
   const graphOf = graphKeeper(roadData);
-  let serverDownUntil = 0;
 
   function plannerFor(from: Wgs84, to: Wgs84, request: RouteRequest) {
     const area = new TripArea(from, to);
@@ -67,13 +67,12 @@ export function routingOnDevice(roadData: RoadData): DeviceRouting {
         throw new ServiceError('tooFar');
       }
       if (!(await planner.settleOnStored())) {
-        const makesDo = !!planner.plan && Date.now() < serverDownUntil;
-        await planner.widen(!request.storedOnly && !makesDo);
+        const widened = planner.widen(!request.storedOnly);
+        await (request.quick && planner.plan
+          ? unlessLate(widened, QUICK_WAITS_MS)
+          : widened);
       }
       const {plan, failure, hasGaps} = planner;
-      if (failure && failure !== 'offline') {
-        serverDownUntil = Date.now() + SERVER_DOWN_FOR_MS;
-      }
       if (!plan) {
         throw new ServiceError(failure ?? (hasGaps ? 'offline' : 'noRoute'));
       }

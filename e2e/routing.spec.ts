@@ -1,0 +1,68 @@
+import {OverpassStandIn} from '../testing/overpassStandIn';
+import {GOAL, START, tollTown} from '../testing/tollTown';
+import {expect, test} from './support/test';
+
+const town = tollTown();
+const goal = town.at(GOAL);
+const LINK = `/share?text=geo:${goal.lat},${goal.lon}?q=${goal.lat},${goal.lon}(Harbour)`;
+
+let server;
+test.beforeAll(async () => {
+  server = await new OverpassStandIn(town).listen();
+});
+test.afterAll(() => server.close());
+
+test('acceptance 3: Start opens the paywall, and a test purchase begins navigation', async ({
+  page,
+  phone,
+}) => {
+  await phone.moveTo(town.at(START));
+  await phone.open(LINK, {settings: {roadServerUrl: server.url}});
+  const routes = page
+    .getByRole('radiogroup', {name: 'Routes'})
+    .getByRole('radio');
+  await expect(routes).toHaveCount(3);
+  await expect(routes.first()).toHaveAccessibleName(
+    /3\.0 km · via Harbour Bridge, Toll/,
+  );
+  await phone.expectAccessible();
+
+  await page.getByRole('checkbox', {name: 'Avoid tolls'}).click();
+  await expect(routes).toHaveCount(2);
+  await page.getByRole('radio', {name: /Mill Road/}).click();
+
+  await phone.tap('Start');
+  await expect(page.getByText('This is a test purchase')).toBeVisible();
+  await phone.tap('Close');
+  await expect(page.getByText('This is a test purchase')).toBeHidden();
+  await expect(page.getByTestId('hud-speed')).toBeHidden();
+
+  await phone.tap('Start');
+  await page.getByRole('radio', {name: /Lifetime/}).click();
+  await phone.expectAccessible();
+  await phone.tap('Get Pro');
+  await expect(page.getByTestId('hud-speed')).toBeVisible();
+  await phone.drive(
+    [10, 20, 30].map(east => ({
+      ...town.at([east, 0]),
+      speedMs: 10,
+      headingDeg: 90,
+    })),
+  );
+  await expect(page.getByTestId('hud-street')).toHaveAccessibleName(
+    /Mill Road/,
+  );
+});
+
+test('a touch stops a shared place from starting by itself', async ({
+  page,
+  phone,
+}) => {
+  await phone.moveTo(town.at(START));
+  await phone.open(LINK, {pro: true, settings: {roadServerUrl: server.url}});
+  await expect(page.getByRole('button', {name: /Start in/})).toBeVisible();
+  await page.getByRole('img', {name: /^Map/}).click({position: {x: 10, y: 10}});
+  await expect(
+    page.getByRole('button', {name: 'Start', exact: true}),
+  ).toBeVisible();
+});

@@ -1,0 +1,117 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Navigation from 'lucide-react-native/icons/navigation';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View, useWindowDimensions} from 'react-native';
+
+import {Button} from '@/components/Button';
+import {Label} from '@/components/Label';
+import {OverviewMap} from '@/components/OverviewMap';
+import {Page} from '@/components/Page';
+import {SavePlaceButton} from '@/components/places/SavePlaceButton';
+import {clamp} from '@/engine/geo/measure';
+import {usePro} from '@/hooks/usePro';
+import {useStartDrive} from '@/hooks/useStartDrive';
+import type {ScreenParams} from '@/navigation/ScreenParams';
+
+import {AvoidToggles} from './sections/AvoidToggles';
+import {RouteCaveats} from './sections/RouteCaveats';
+import {RouteList} from './sections/RouteList';
+import {StatusNote} from './sections/StatusNote';
+import {useAutoStart} from './useAutoStart';
+import {type RouteStatus, useRoutes} from './useRoutes';
+
+/** The map takes the height that the header, three routes and Start leave. */
+const AROUND_MAP_PX = 510;
+const MAP_HEIGHT_PX = [180, 420] as const;
+
+/** Otherwise guidance can begin, and finds its route once it has a fix and a connection. */
+const isPointless = (status: RouteStatus): boolean =>
+  status.is === 'there' ||
+  (status.is === 'failed' && ['noRoute', 'tooFar'].includes(status.failure));
+
+export function RoutePreview({
+  destination,
+  autoStart = false,
+}: ScreenParams['RoutePreview']): ReactElement {
+  const {t} = useTranslation(['route', 'common']);
+  const {height} = useWindowDimensions();
+  const {isPro} = usePro();
+  const startDrive = useStartDrive();
+  const {from, routes, status, retry} = useRoutes(destination);
+  const [chosen, choose] = useState(0);
+  const selectedIndex = chosen < routes.length ? chosen : 0;
+  // The routes on show may still be those for the options before.
+  const route = status.is === 'ready' ? routes[selectedIndex] : undefined;
+  const start = (): Promise<boolean> =>
+    startDrive({kind: 'guided', destination, route});
+  const {secondsLeft, cancel} = useAutoStart(
+    autoStart && isPro,
+    routes.length > 0,
+    start,
+  );
+
+  return (
+    <View
+      className="flex-1"
+      onStartShouldSetResponderCapture={() => {
+        cancel();
+        return false;
+      }}>
+      <Page
+        title={destination.label}
+        footer={
+          <>
+            {secondsLeft !== null && (
+              <Button
+                look="secondary"
+                title={t('common:cancel')}
+                onPress={cancel}
+              />
+            )}
+            <Button
+              title={
+                secondsLeft === null
+                  ? t('start')
+                  : t('startsIn', {seconds: secondsLeft})
+              }
+              icon={isPro ? Navigation : Lock}
+              disabled={isPointless(status)}
+              className="flex-1"
+              onPress={start}
+            />
+          </>
+        }>
+        <View style={{height: clamp(height - AROUND_MAP_PX, ...MAP_HEIGHT_PX)}}>
+          <OverviewMap
+            label={t('map', {name: destination.label})}
+            pin={destination}
+            start={from}
+            routes={routes}
+            selectedIndex={selectedIndex}
+            className="flex-1"
+            onSelectRoute={choose}
+          />
+        </View>
+        {!!destination.address && (
+          <Label numberOfLines={2} className="px-5 pt-3 text-sm text-muted">
+            {destination.address}
+          </Label>
+        )}
+        <View className="flex-row items-start gap-1 py-3 pl-5 pr-3">
+          <AvoidToggles onChange={() => choose(0)} />
+          <SavePlaceButton destination={destination} onOpen={cancel} />
+        </View>
+        {route && <RouteCaveats route={route} destination={destination} />}
+        {routes.length > 0 && (
+          <RouteList
+            routes={routes}
+            selectedIndex={selectedIndex}
+            onSelect={choose}
+          />
+        )}
+        <StatusNote status={status} onRetry={retry} />
+      </Page>
+    </View>
+  );
+}

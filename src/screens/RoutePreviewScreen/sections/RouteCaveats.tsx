@@ -1,0 +1,43 @@
+import {useAtomValue} from 'jotai';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {settingsAtom} from '@/atoms/settings';
+import {Notice} from '@/components/Notice';
+import {metresBetween} from '@/engine/geo/measure';
+import {useFormat} from '@/hooks/useFormat';
+import type {Destination} from '@/models/Place';
+import type {Route} from '@/models/Route';
+
+const SHORT_OF_PIN_M = 200;
+
+/** Where a route is not quite what was asked for. */
+export function RouteCaveats({
+  route,
+  destination,
+}: {
+  route: Route;
+  destination: Destination;
+}): ReactElement {
+  const {t} = useTranslation('route');
+  const format = useFormat();
+  const {avoidTolls, avoidHighways} = useAtomValue(settingsAtom);
+  const end = route.polyline[route.polyline.length - 1];
+  const gapM = metresBetween(...end, destination.lat, destination.lon);
+  return (
+    <>
+      {avoidTolls && route.hasTolls && (
+        <Notice message={t('noWayRound.tolls')} />
+      )}
+      {avoidHighways && route.hasHighways && (
+        <Notice message={t('noWayRound.highways')} />
+      )}
+      {gapM > SHORT_OF_PIN_M && (
+        <Notice
+          tone="info"
+          message={t('endsShort', {distance: format.distance(gapM).text})}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {P, match} from 'ts-pattern';
+
+import {Notice} from '@/components/Notice';
+import {FURTHEST_TRIP_M} from '@/engine/routing/TripArea';
+import {useFormat} from '@/hooks/useFormat';
+import {useLocationAccess} from '@/hooks/useLocationAccess';
+import {useServices} from '@/hooks/useServices';
+
+import type {RouteStatus} from '../useRoutes';
+import {Waiting} from './Waiting';
+
+/** Why there is no route yet, and what to do about it. */
+export function StatusNote({
+  status,
+  onRetry,
+}: {
+  status: RouteStatus;
+  onRetry: () => void;
+}): ReactElement | null {
+  const {t} = useTranslation(['route', 'common']);
+  const format = useFormat();
+  const services = useServices();
+  const askForLocation = useLocationAccess();
+  return match(status)
+    .with({is: 'ready'}, () => null)
+    .with({is: P.union('locating', 'finding')}, ({is}) => (
+      <Waiting message={t(`status.${is}`)} />
+    ))
+    .with({is: 'downloading'}, ({share}) => (
+      <Waiting message={t('status.downloading')} share={share} />
+    ))
+    .with({is: 'there'}, () => (
+      <Notice tone="info" message={t('status.there')} />
+    ))
+    .with({is: 'noAccess', access: P.union('unasked', 'denied')}, () => (
+      <Notice
+        tone="info"
+        message={t('location.needed')}
+        action={{label: t('location.allow'), onPress: askForLocation}}
+      />
+    ))
+    .with({is: 'noAccess'}, ({access}) => (
+      <Notice
+        message={t(access === 'off' ? 'location.off' : 'location.needed')}
+        action={{
+          label: t('common:openSettings'),
+          onPress: () => services.location.openSettings(),
+        }}
+      />
+    ))
+    .with({failure: 'noRoute'}, () => <Notice message={t('failed.noRoute')} />)
+    .with({failure: 'tooFar'}, () => (
+      <Notice
+        message={t('failed.tooFar', {
+          distance: format.distance(FURTHEST_TRIP_M).text,
+        })}
+      />
+    ))
+    .with({is: 'failed'}, ({failure}) => (
+      <Notice
+        message={t(
+          failure === 'offline' ? 'failed.offline' : 'failed.noAnswer',
+        )}
+        action={{label: t('common:retry'), onPress: onRetry}}
+      />
+    ))
+    .exhaustive();
+}

@@ -1,0 +1,93 @@
+import {keepPreviousData, skipToken, useQuery} from '@tanstack/react-query';
+import {useAtomValue} from 'jotai';
+import {useEffect, useRef} from 'react';
+
+import {roadDownloadAtom} from '@/atoms/roadData';
+import {settingsAtom} from '@/atoms/settings';
+import {positionOf} from '@/engine/geo/coordinate';
+import {standsAt} from '@/engine/places/standing';
+import {usePosition} from '@/hooks/usePosition';
+import {useServices} from '@/hooks/useServices';
+import type {Fix} from '@/models/Fix';
+import type {Destination} from '@/models/Place';
+import type {Route} from '@/models/Route';
+import {type ServiceFailure, failureOf} from '@/services/ServiceError';
+import type {LocationAccess} from '@/services/location/LocationService';
+
+/** The routes are found anew after the car has moved this far. */
+const ROUTE_STEP_M = 300;
+/** Below this, a receiver's heading is noise. */
+const HEADING_FROM_MS = 3;
+const NO_ROUTES: Route[] = [];
+
+export type RouteStatus =
+  | {is: 'ready' | 'locating' | 'finding' | 'there'}
+  | {is: 'downloading'; share: number}
+  | {is: 'noAccess'; access: Exclude<LocationAccess, 'granted'>}
+  | {is: 'failed'; failure: ServiceFailure};
+
+interface Routes {
+  from: Fix | null;
+  /** While others are being found, the last ones stay. */
+  routes: Route[];
+  status: RouteStatus;
+  retry: () => void;
+}
+
+export function useRoutes(destination: Destination): Routes {
+  const services = useServices();
+  const {avoidTolls, avoidHighways} = useAtomValue(settingsAtom);
+  const download = useAtomValue(roadDownloadAtom);
+  const {fix: from, access} = usePosition(ROUTE_STEP_M);
+  const to = positionOf(destination);
+  const isThere = !!from && standsAt(from, to);
+  const headingDeg =
+    (from?.speedMs ?? 0) >= HEADING_FROM_MS ? from?.headingDeg : null;
+  const request = {avoidTolls, avoidHighways, headingDeg};
+
+  const {data, error, isFetching, refetch} = useQuery({
+    queryKey: ['routes', from, to, request],
+    queryFn:
+      from && !isThere
+        ? () => services.routing.routes(from, to, request)
+        : skipToken,
+    placeholderData: keepPreviousData,
+  });
+  const failure = error && failureOf(error);
+
+  const hasDownloaded = useRef(false);
+  const isLate = failure === 'slow' && !isFetching;
+  useEffect(() => {
+    if (download) {
+      hasDownloaded.current = true;
+    } else if (isLate && hasDownloaded.current) {
+      hasDownloaded.current = false;
+      void refetch();
+    }
+  }, [download, isLate, refetch]);
+
+  const isOffline = failure === 'offline';
+  useEffect(
+    () => services.network.onChange(online => online && isOffline && refetch()),
+    [services, isOffline, refetch],
+  );
+
+  function status(): RouteStatus {
+    if (access && access !== 'granted') {
+      return {is: 'noAccess', access};
+    }
+    if (!from || isThere) {
+      return {is: isThere ? 'there' : 'locating'};
+    }
+    if (download && (isFetching || failure === 'slow')) {
+      return {is: 'downloading', share: download.done / download.total};
+    }
+    if (isFetching) {
+      return {is: 'finding'};
+    }
+    return failure ? {is: 'failed', failure} : {is: 'ready'};
+  }
+
+  const routes = (!isThere && !failure && data) || NO_ROUTES;
+  return {from, routes, status: status(), retry: () => refetch()};
+}
