@@ -25,7 +25,7 @@ export type ImportProblem = ExtractProblem | 'unreadable' | 'diskFull';
 
 export type AreaImport =
   | {state: 'running'; name: string; share: number}
-  | {state: 'failed'; name: string; problem: ImportProblem};
+  | {state: 'failed'; problem: ImportProblem};
 
 /** It goes on when the driver leaves the screen. */
 export const areaImportAtom = atom<AreaImport | null>(null);

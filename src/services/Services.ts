@@ -17,7 +17,7 @@ import type {Network} from './network/Network';
 import type {Obd} from './obd/Obd';
 import type {PlaceSearch} from './placeSearch/PlaceSearch';
 import type {PlatformMaps} from './platformMaps/PlatformMaps';
-import type {RoadData} from './roadData/RoadData';
+import type {RoadStore} from './roadData/RoadStore';
 import type {RoutingService} from './routing/RoutingService';
 import type {ShortLinks} from './shortLinks/ShortLinks';
 import type {Speech} from './speech/Speech';
@@ -51,7 +51,7 @@ export interface Services {
   /** Null off iOS. */
   platformMaps: PlatformMaps | null;
   shortLinks: ShortLinks;
-  roadData: RoadData;
+  roadData: RoadStore;
   files: Files;
   obd: Obd;
 }

@@ -7,10 +7,8 @@ import {
   type ExtractProblem,
 } from '@/engine/roads/extract/ExtractError';
 import {bytesSource} from '@/engine/roads/extract/blobs';
-import {
-  MAX_EXTRACT_BYTES,
-  readExtract,
-} from '@/engine/roads/extract/readExtract';
+import {MAX_EXTRACT_BYTES} from '@/engine/roads/extract/limits';
+import {readExtract} from '@/engine/roads/extract/readExtract';
 import type {RoadData} from '@/services/roadData/RoadData';
 import {fixedRoadData} from '@/services/roadData/fixedRoadData';
 

@@ -95,7 +95,6 @@ export class Areas {
         const problem = problemOf(error);
         this.store.set(areaImportAtom, {
           state: 'failed',
-          name: file.name,
           problem,
         });
       }

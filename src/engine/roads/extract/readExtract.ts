@@ -8,9 +8,7 @@ import {Block, type ElementKind} from './Block';
 import {ExtractError} from './ExtractError';
 import {NodeStore} from './NodeStore';
 import {type BlobRange, type ByteSource, listBlobs, openBlob} from './blobs';
-
-/** Enough for London, New York or Shanghai, and within a phone's memory. */
-export const MAX_EXTRACT_BYTES = 150_000_000;
+import {MAX_EXTRACT_BYTES} from './limits';
 
 const KNOWN_FEATURES = ['OsmSchema-V0.6', 'DenseNodes'];
 

@@ -1,0 +1,42 @@
+import {useAtomValue} from 'jotai';
+import MapIcon from 'lucide-react-native/icons/map';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {damagedAreaIdsAtom} from '@/atoms/roadData';
+import {ListRow} from '@/components/ListRow';
+import {useFormat} from '@/hooks/useFormat';
+import type {Area} from '@/models/Area';
+
+import {useMegabytes} from '../useMegabytes';
+import {DATUM_NAMES} from './DatumChoice';
+
+export function AreaRow({
+  area,
+  onPress,
+}: {
+  area: Area;
+  onPress: () => void;
+}): ReactElement {
+  const {t} = useTranslation('roads');
+  const {date} = useFormat();
+  const megabytes = useMegabytes();
+  const damaged = useAtomValue(damagedAreaIdsAtom).includes(area.id);
+  const facts = [
+    area.mappedAt === null
+      ? t('areas.imported', {date: date(area.importedAt)})
+      : t('areas.mapped', {date: date(area.mappedAt)}),
+    megabytes(area.bytes),
+    ...(area.datum === 'wgs84' ? [] : [DATUM_NAMES[area.datum]]),
+  ];
+  return (
+    <ListRow
+      icon={damaged ? TriangleAlert : MapIcon}
+      danger={damaged}
+      title={area.name}
+      detail={damaged ? t('areas.damaged') : facts.join(' · ')}
+      onPress={onPress}
+    />
+  );
+}

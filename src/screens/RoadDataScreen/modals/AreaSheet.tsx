@@ -1,0 +1,68 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@/components/Button';
+import {useServices} from '@/hooks/useServices';
+import {ConfirmSheet} from '@/modals/ConfirmSheet';
+import {Sheet} from '@/modals/Sheet';
+import type {Area} from '@/models/Area';
+
+import {DatumChoice} from '../components/DatumChoice';
+
+type Step = 'details' | 'toConfirm' | 'confirm' | 'deleting' | 'closing';
+
+export function AreaSheet({
+  area,
+  onHidden,
+}: {
+  area: Area;
+  onHidden: () => void;
+}): ReactElement {
+  const {t} = useTranslation(['roads', 'common']);
+  const {roadData} = useServices();
+  const [step, setStep] = useState<Step>('details');
+  const close = (): void => setStep('closing');
+  return (
+    <>
+      <Sheet
+        visible={step === 'details'}
+        title={area.name}
+        onClose={close}
+        onHidden={() =>
+          step === 'toConfirm' ? setStep('confirm') : onHidden()
+        }
+        footer={
+          <>
+            <Button
+              look="danger"
+              title={t('common:delete')}
+              className="flex-1"
+              onPress={() => setStep('toConfirm')}
+            />
+            <Button
+              title={t('common:done')}
+              className="flex-1"
+              onPress={close}
+            />
+          </>
+        }>
+        <DatumChoice sourceId={area.id} datum={area.datum} />
+      </Sheet>
+      <ConfirmSheet
+        danger
+        visible={step === 'confirm'}
+        title={t('areas.deleteTitle', {name: area.name})}
+        message={t('areas.deleteMessage')}
+        confirm={t('common:delete')}
+        onConfirm={() => setStep('deleting')}
+        onClose={close}
+        onHidden={() => {
+          if (step === 'deleting') {
+            void roadData.deleteArea(area.id);
+          }
+          onHidden();
+        }}
+      />
+    </>
+  );
+}

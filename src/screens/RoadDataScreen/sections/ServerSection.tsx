@@ -1,0 +1,34 @@
+import {useAtomValue} from 'jotai';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {roadServerFailureAtom} from '@/atoms/roadData';
+import {settingsAtom} from '@/atoms/settings';
+import {ListRow} from '@/components/ListRow';
+import {Notice} from '@/components/Notice';
+import {Section} from '@/components/Section';
+import {SERVER_SOURCE_ID} from '@/services/roadData/RoadStore';
+
+import {DatumChoice} from '../components/DatumChoice';
+import {ServerSheet} from '../modals/ServerSheet';
+
+export function ServerSection(): ReactElement {
+  const {t} = useTranslation('roads');
+  const {roadServerUrl, roadServerDatum} = useAtomValue(settingsAtom);
+  const failure = useAtomValue(roadServerFailureAtom);
+  const [editing, setEditing] = useState(false);
+  return (
+    <Section title={t('server.title')}>
+      {(failure === 'busy' || failure === 'refused') && (
+        <Notice message={t(`server.${failure}`)} />
+      )}
+      <ListRow
+        title={t('server.address')}
+        detail={roadServerUrl}
+        onPress={() => setEditing(true)}
+      />
+      <DatumChoice sourceId={SERVER_SOURCE_ID} datum={roadServerDatum} />
+      {editing && <ServerSheet onHidden={() => setEditing(false)} />}
+    </Section>
+  );
+}

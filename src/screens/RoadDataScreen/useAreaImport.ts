@@ -1,0 +1,41 @@
+import {useMutation} from '@tanstack/react-query';
+import {useAtom, useSetAtom} from 'jotai';
+import {useTranslation} from 'react-i18next';
+
+import {type AreaImport, areaImportAtom} from '@/atoms/roadData';
+import {toastAtom} from '@/atoms/toast';
+import {useServices} from '@/hooks/useServices';
+
+export function useAreaImport(): {
+  status: AreaImport | null;
+  /** The picker is open, or the phone is still fetching the chosen file. */
+  picking: boolean;
+  begin: () => void;
+  dismiss: () => void;
+} {
+  const {t} = useTranslation('roads');
+  const {files, roadData} = useServices();
+  const [status, setStatus] = useAtom(areaImportAtom);
+  const toast = useSetAtom(toastAtom);
+  const pick = useMutation({
+    mutationFn: () => files.pick(),
+    networkMode: 'always',
+    onSuccess(file) {
+      if (file) {
+        void roadData
+          .importArea(file)
+          .then(
+            area =>
+              area && toast({message: t('import.done', {name: area.name})}),
+          );
+      }
+    },
+    onError: () => setStatus({state: 'failed', problem: 'unreadable'}),
+  });
+  return {
+    status,
+    picking: pick.isPending,
+    begin: () => pick.mutate(),
+    dismiss: () => roadData.cancelImport(),
+  };
+}
