@@ -1,5 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
-import {type CDPSession, type Page, expect} from '@playwright/test';
+import {
+  type CDPSession,
+  type Locator,
+  type Page,
+  expect,
+} from '@playwright/test';
 
 import {DEFAULT_SETTINGS, type Settings} from '@/models/Settings';
 import {STORED_FORMAT} from '@/services/storage/records';
@@ -30,6 +35,7 @@ export const SMALL = {width: 320, height: 568};
 export class Phone {
   /** Console errors that the test provokes, such as a failed request. */
   readonly expectedErrors: RegExp[] = [];
+  fixesDriven = 0;
   private devtools?: CDPSession;
   private hasClock = false;
 
@@ -78,7 +84,27 @@ export class Phone {
   async drive(fixes: TestFix[]) {
     for (const fix of fixes) {
       await this.moveTo(fix);
-      await this.wait(1);
+      this.fixesDriven++;
+      await (this.hasClock ? this.skip(1) : this.wait(1));
+    }
+  }
+
+  /** Drives no further than it takes for something to show, such as a limit that must first download. */
+  async driveUntil(fixes: TestFix[], shown: Locator) {
+    for (const fix of fixes) {
+      await this.drive([fix]);
+      if (await shown.isVisible()) {
+        return;
+      }
+      await this.page.waitForTimeout(100);
+    }
+    await expect(shown).toBeVisible();
+  }
+
+  /** Jumps the clock second by second, without drawing the frames in between. */
+  async skip(seconds: number) {
+    for (let second = 0; second < seconds; second++) {
+      await this.page.clock.fastForward(1000);
     }
   }
 

@@ -37,7 +37,8 @@ export function realWorld(services: Services): World {
         onTick() {
           onTick();
           notePosition(NOTE_POSITION_EVERY_M);
-          const inUse = store.get(driveViewAtom).car?.moving;
+          const inUse =
+            background.isInFront() || store.get(driveViewAtom).car?.moving;
           parkedUnseenS = inUse ? 0 : parkedUnseenS + 1;
           if (parkedUnseenS >= PARKED_UNSEEN_S) {
             onEnd();

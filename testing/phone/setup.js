@@ -1,4 +1,4 @@
-// What React Native's test renderer lacks. A service's own test supplies its device.
+// What React Native's test renderer lacks, and a fake phone behind the device libraries.
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('react-native-nitro-modules', () => ({}));
@@ -16,3 +16,5 @@ jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   useFonts: () => [true, null],
 }));
+
+require('./doubles');

@@ -1,6 +1,7 @@
 import type {Wgs84} from '@/engine/geo/coordinate';
 import {clamp, distanceM, travel, wrapDeg} from '@/engine/geo/measure';
 import type {CarState} from '@/engine/matching/CarState';
+import type {RouteLine} from '@/engine/steps/RouteLine';
 
 /** A glide lasts as long as the wait for the next fix. */
 export const GLIDE_MS = 1000;
@@ -9,6 +10,9 @@ const FARTHEST_RANGE_M = 420;
 const RANGE_PER_SPEED_S = 8;
 /** Further than this the camera cuts instead of gliding. */
 const CUT_M = 200;
+/** This near the route, the camera rounds its corners instead of overshooting them. */
+const ON_LINE_M = 8;
+const HEADING_SPAN_M = 12;
 
 /** The camera looks at `target` from `rangeM` behind and above it. */
 export interface Shot {
@@ -17,17 +21,33 @@ export interface Shot {
   rangeM: number;
 }
 
+/** Where the car is on the route that it follows. */
+export interface OnRoute {
+  line: RouteLine;
+  alongM: number;
+  nextTurnM: number | null;
+}
+
 /** Where the camera should be when the next fix is due: wider with speed, closer for a turn. */
-export function nextShot(car: CarState, nextTurnM: number | null): Shot {
+export function nextShot(car: CarState, route: OnRoute | null): Shot {
   const speedMs = car.moving ? (car.speedMs ?? 0) : 0;
-  const headingDeg = car.headingDeg ?? 0;
+  const glideM = (speedMs * GLIDE_MS) / 1000;
   const forSpeed = NEAREST_RANGE_M + speedMs * RANGE_PER_SPEED_S;
-  const forTurn = NEAREST_RANGE_M * 0.8 + (nextTurnM ?? Infinity) / 2;
-  return {
-    target: travel(car.position, headingDeg, (speedMs * GLIDE_MS) / 1000),
-    headingDeg,
-    rangeM: Math.min(forSpeed, forTurn, FARTHEST_RANGE_M),
-  };
+  const forTurn = NEAREST_RANGE_M * 0.8 + (route?.nextTurnM ?? Infinity) / 2;
+  const rangeM = Math.min(forSpeed, forTurn, FARTHEST_RANGE_M);
+  if (
+    route &&
+    distanceM(route.line.pointAt(route.alongM), car.position) < ON_LINE_M
+  ) {
+    const atM = route.alongM + glideM;
+    const headingDeg = route.line.bearing(
+      atM - HEADING_SPAN_M,
+      atM + HEADING_SPAN_M,
+    );
+    return {target: route.line.pointAt(atM), headingDeg, rangeM};
+  }
+  const headingDeg = car.headingDeg ?? 0;
+  return {target: travel(car.position, headingDeg, glideM), headingDeg, rangeM};
 }
 
 export function shotBetween(from: Shot, to: Shot, progress: number): Shot {

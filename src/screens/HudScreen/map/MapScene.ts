@@ -34,7 +34,7 @@ export class MapScene {
   private readonly cells = new Map<SceneCell, Placed>();
   private roads: Placed[] = [];
   private buildings: Placed[] = [];
-  private parked = false;
+  private car: CarState | null = null;
   private line: RouteLine | null = null;
   private route: Uploaded | null = null;
   private glide: {
@@ -69,36 +69,29 @@ export class MapScene {
 
   /** Returns false when nothing would change, as in a parked car. */
   follow(car: CarState, guidance: GuidanceView | null, now: number): boolean {
-    const line =
-      guidance?.state === 'navigating' || guidance?.state === 'joining'
-        ? guidance.route?.polyline
-        : undefined;
-    const to = nextShot(car, guidance?.next?.distanceM ?? null);
-    const last = this.glide?.to;
-    if (
-      last &&
-      !car.moving &&
-      this.parked &&
-      line === this.line?.points &&
-      distanceM(last.target, to.target) < PARKED_DRIFT_M
-    ) {
+    const guiding =
+      guidance?.state === 'navigating' || guidance?.state === 'joining';
+    const points = guiding ? guidance.route?.polyline : undefined;
+    if (points !== this.line?.points) {
+      this.line = points ? new RouteLine(points) : null;
+    } else if (this.hasSeen(car)) {
       return false;
     }
-    this.parked = !car.moving;
+    this.car = car;
+    const {line, painter} = this;
+    const alongM = guidance?.alongM ?? 0;
+    const to = nextShot(
+      car,
+      line && {line, alongM, nextTurnM: guidance?.next?.distanceM ?? null},
+    );
     const frame = frameAt(to.target);
     this.glide = {from: this.shotAt(now) ?? to, to, startedAt: now, frame};
-    if (line !== this.line?.points) {
-      this.line = line ? new RouteLine(line) : null;
-    }
     if (this.route) {
-      this.painter.release(this.route);
+      painter.release(this.route);
     }
     const widthM = to.rangeM * ROUTE_WIDTH_PER_RANGE;
     this.route =
-      this.line &&
-      this.painter.upload(
-        meshOfRoute(this.line, guidance?.alongM ?? 0, frame, widthM),
-      );
+      line && painter.upload(meshOfRoute(line, alongM, frame, widthM));
     this.place();
     return true;
   }
@@ -131,6 +124,18 @@ export class MapScene {
     }
     painter.end();
     return shot !== this.glide.to;
+  }
+
+  /** Ticks between fixes bring nothing new, and neither does drift at a standstill. */
+  private hasSeen(car: CarState): boolean {
+    const seen = this.car;
+    if (!seen || seen.moving !== car.moving) {
+      return false;
+    }
+    if (!car.moving) {
+      return distanceM(seen.position, car.position) < PARKED_DRIFT_M;
+    }
+    return !car.estimated && car.measured === seen.measured;
   }
 
   private shotAt(now: number): Shot | null {

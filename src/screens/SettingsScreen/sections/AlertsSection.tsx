@@ -1,0 +1,64 @@
+import {atom, useAtom, useAtomValue} from 'jotai';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {lastPositionAtom} from '@/atoms/drive';
+import {settingsAtom} from '@/atoms/settings';
+import {Notice} from '@/components/Notice';
+import {Section} from '@/components/Section';
+import {SliderRow} from '@/components/SliderRow';
+import {SwitchRow} from '@/components/SwitchRow';
+import {camerasAllowedAt} from '@/engine/alerts/cameraLaw';
+import {positionOf} from '@/engine/geo/coordinate';
+import {fromKmh, toKmh} from '@/engine/geo/units';
+import {useFormat} from '@/hooks/useFormat';
+import {usePro} from '@/hooks/usePro';
+import {MAX_OVERSPEED_TOLERANCE_KMH} from '@/models/Settings';
+
+import {SettingSwitch} from '../components/SettingSwitch';
+
+const camerasBannedHereAtom = atom(get => {
+  const position = get(lastPositionAtom);
+  return position !== null && !camerasAllowedAt(positionOf(position));
+});
+
+export function AlertsSection(): ReactElement {
+  const {t} = useTranslation('settings');
+  const format = useFormat();
+  const {isPro, requirePro} = usePro();
+  const [{units, overspeedTolKmh, cameraAlerts}, change] =
+    useAtom(settingsAtom);
+  const bannedHere = useAtomValue(camerasBannedHereAtom);
+  return (
+    <Section title={t('alerts.title')}>
+      <SliderRow
+        title={t('alerts.tolerance')}
+        reading={`+${format.speed(overspeedTolKmh).text}`}
+        range={{
+          min: 0,
+          max: Math.floor(fromKmh(MAX_OVERSPEED_TOLERANCE_KMH, units)),
+          step: 1,
+        }}
+        value={Math.round(fromKmh(overspeedTolKmh, units))}
+        onChange={value => change({overspeedTolKmh: toKmh(value, units)})}
+      />
+      <SwitchRow
+        title={t('alerts.cameras')}
+        detail={t('alerts.camerasLaw', {countries: t('alerts.countries')})}
+        locked={!isPro}
+        value={isPro && cameraAlerts}
+        onChange={async value =>
+          (await requirePro('cameras')) && change({cameraAlerts: value})
+        }
+      />
+      {bannedHere && (
+        <Notice tone="info" message={t('alerts.camerasBannedHere')} />
+      )}
+      <SettingSwitch
+        name="breakReminder"
+        title={t('alerts.breaks')}
+        detail={t('alerts.breaksDetail')}
+      />
+    </Section>
+  );
+}

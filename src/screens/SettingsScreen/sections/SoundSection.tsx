@@ -1,0 +1,29 @@
+import {useAtom} from 'jotai';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {settingsAtom} from '@/atoms/settings';
+import {Section} from '@/components/Section';
+import {SliderRow} from '@/components/SliderRow';
+
+import {SettingSwitch} from '../components/SettingSwitch';
+
+const VOLUME = {min: 0.1, max: 1, step: 0.1};
+
+export function SoundSection(): ReactElement {
+  const {t} = useTranslation('settings');
+  const [{voiceVolume}, change] = useAtom(settingsAtom);
+  return (
+    <Section title={t('sound.title')}>
+      <SettingSwitch name="voice" title={t('sound.voice')} />
+      <SliderRow
+        title={t('sound.volume')}
+        reading={`${Math.round(voiceVolume * 100)} %`}
+        range={VOLUME}
+        value={voiceVolume}
+        onChange={value => change({voiceVolume: value})}
+      />
+      <SettingSwitch name="beep" title={t('sound.beep')} />
+    </Section>
+  );
+}

@@ -1,0 +1,25 @@
+import {useTranslation} from 'react-i18next';
+
+import {entitlementAtom} from '@/atoms/entitlement';
+import {hostAtom, installedHostAtom} from '@/atoms/host';
+import {toastAtom} from '@/atoms/toast';
+import {useServices} from '@/hooks/useServices';
+
+/** Leaves the app as it was installed, but for what the driver paid for. */
+export function useEraseAll(): () => Promise<void> {
+  const {t} = useTranslation('settings');
+  const services = useServices();
+  return async () => {
+    const {store, storage, roadData} = services;
+    try {
+      await roadData.eraseAll();
+      const entitlement = store.get(entitlementAtom);
+      storage.clearAll();
+      store.set(installedHostAtom, {...store.get(hostAtom)});
+      store.set(entitlementAtom, entitlement);
+      store.set(toastAtom, {message: t('erase.done')});
+    } catch {
+      store.set(toastAtom, {message: t('erase.failed')});
+    }
+  };
+}
