@@ -1,4 +1,5 @@
 import {atom} from 'jotai';
+import {nanoid} from 'nanoid/non-secure';
 
 import {
   type CarProfile,
@@ -37,6 +38,14 @@ export const saveProfileAtom = atom(null, (_get, set, profile: CarProfile) => {
     ...profiles.filter(({id}) => id !== profile.id),
     {...profile, createdAt},
   ]);
+});
+
+/** Adds a car and makes it the active one. Returns its id. */
+export const addProfileAtom = atom(null, (_get, set, name: string) => {
+  const id = nanoid();
+  set(saveProfileAtom, {...DEFAULT_PROFILE, id, name});
+  set(settingsAtom, {activeProfileId: id});
+  return id;
 });
 
 export const deleteProfileAtom = atom(null, (_get, set, profileId: string) =>

@@ -34,10 +34,10 @@ const arrow = (pen: Pen, other?: Pen): Arrow => ({
 const branch = (side: number): Arrow =>
   arrow(
     new Pen()
-      .forward(22)
-      .turn(45 * side, 40)
-      .forward(24),
-    new Pen().forward(100),
+      .forward(18)
+      .turn(50 * side, 36)
+      .forward(42),
+    new Pen().forward(112),
   );
 
 /** By a manoeuvre's first word; `side` is 1 to the right and -1 to the left. */

@@ -76,8 +76,6 @@ const gaugeLine = ({gauges}: Contents): HudPlan | false =>
 
 function everythingGuided(contents: Contents): HudPlan[] {
   const gauges = gaugeLine(contents);
-  // With the map off, the digits take its room.
-  const spare = contents.map ? 0 : 4;
   const speedColumn = column(
     [{...bearings, grow: 0}, speed(1), signs],
     contents.map ? 0.4 : 4,
@@ -91,12 +89,17 @@ function everythingGuided(contents: Contents): HudPlan[] {
     column([
       topLine,
       turnBeside,
-      row([{...then, grow: 1}, space(0, 0, 1)]),
-      lanes,
+      row([space(128, 0), {...then, grow: 1}]),
+      {...lanes, height: 70},
       message,
-      map(250, contents.map ? 90 : 0),
-      row([{...nextLimit, height: 44}, space(0, 0, 1), camera]),
-      row([column([limit]), speed(1)], spare),
+      // With the map off, the digits take its room.
+      ...(contents.map
+        ? [
+            map(250, 90),
+            row([{...nextLimit, height: 44}, space(0, 0, 1), camera]),
+            row([column([limit]), speed(1)]),
+          ]
+        : [speed(1), row([space(20, 0), {...signs, grow: 1}, space(80, 0)])]),
       gauges,
       eta,
       credit,
@@ -144,7 +147,7 @@ function guidanceOnly(contents: Contents): HudPlan[] {
 
 function speedFirst(contents: Contents): HudPlan[] {
   const {limits, gauges, map: mapped} = contents;
-  const rpm = gauges && slot('rpm', 160, 28, 1);
+  const rpm = gauges && slot('rpm', 160, 28, 2);
   const engine = gauges && slot('engine', 96, 60);
   const trip = slot('trip', 250, 56);
   const stacked = (middle: (HudPlan | false)[]): HudPlan =>
@@ -159,7 +162,7 @@ function speedFirst(contents: Contents): HudPlan[] {
     ]);
   return [
     column([
-      row([rpm || space(0, 0, 1), {...message, height: 28, grow: 1}, corner]),
+      row([rpm || corner, {...message, height: 28, grow: 1}, corner]),
       row(
         [
           limits ? signColumn : !mapped && space(96, 0),

@@ -3,11 +3,11 @@ import {type Point, lineThrough} from './box';
 /** Digits are drawn this tall. */
 export const DIGIT_HEIGHT = 100;
 const DIGIT_CELLS = 3;
-const WIDTH = 50;
-export const DIGIT_PITCH = 57;
-const STROKE = 13.5;
+const WIDTH = 49;
+export const DIGIT_PITCH = 57.5;
+const STROKE = 12.5;
 /** The dark seam between two segments. */
-const SEAM = 1.3;
+const SEAM = 1.1;
 const SLANT = 0.06;
 
 export const DIGITS_WIDTH =

@@ -29,10 +29,12 @@ export const SIGN_WHITE = '#ffffff';
 export const LEAST_CONTRAST = 5;
 /** A CIEDE2000 difference that reads as another colour at a glance. */
 export const DISTINCT = 20;
+/** Enough for a caution, which comes with a picture and words of its own. */
+export const NOTICEABLE = 12;
 
 /** In order of preference. */
 const WARNINGS = [SIGN_RED, SIGN_WHITE, '#4dd8ff', '#fff23d'];
-const CAUTIONS = ['#ffb81f', SIGN_WHITE, '#4dd8ff', SIGN_RED];
+const CAUTIONS = ['#ffb81f', '#ff9214', '#4dd8ff', SIGN_WHITE];
 
 export interface Palette {
   main: string;
@@ -59,9 +61,9 @@ function dim(color: string, share: number): string {
   return colord({h, s, v: v * share}).toHex();
 }
 
-function unlike(main: string, choices: string[]): string {
+function unlike(main: string, choices: string[], wanted: number): string {
   const gaps = choices.map(choice => leastDifference(main, choice));
-  const enough = Math.min(DISTINCT, Math.max(...gaps));
+  const enough = Math.min(wanted, Math.max(...gaps));
   return choices[gaps.findIndex(gap => gap >= enough)];
 }
 
@@ -80,7 +82,7 @@ export function paletteOf(color: string): Palette {
         .map(share => dim(main, share))
         .find(shade => contrastOnBlack(shade) >= LEAST_CONTRAST) ?? main,
     faint: dim(main, 0.34),
-    warning: unlike(main, WARNINGS),
-    caution: unlike(main, CAUTIONS),
+    warning: unlike(main, WARNINGS, DISTINCT),
+    caution: unlike(main, CAUTIONS, NOTICEABLE),
   };
 }

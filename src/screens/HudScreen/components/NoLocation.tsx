@@ -5,13 +5,13 @@ import {View} from 'react-native';
 
 import {paletteAtom} from '@/atoms/glass';
 import {Label} from '@/components/Label';
+import {GlassButton} from '@/components/glass/GlassButton';
 import {LedDigits} from '@/components/glass/LedDigits';
 import {DIGIT_PITCH} from '@/engine/glass/ledDigits';
 import {useServices} from '@/hooks/useServices';
 import type {LocationAccess} from '@/services/location/LocationService';
 
 import {Readout} from '../readouts/Readout';
-import {GlassButton} from './GlassButton';
 
 const DASH_CELL_HEIGHT = 140;
 

@@ -14,6 +14,8 @@ import {type Reader, useReading} from '../hooks/useReading';
 import {Readout} from './Readout';
 
 const UNKNOWN = '--';
+/** The frame with the unit beside the digits, for room that is wide and low. */
+const IN_LINE = {width: 318, height: 162};
 
 const read: Reader<{
   value: string;
@@ -31,11 +33,10 @@ export function Speed(room: Size): ReactElement {
   const {t} = useTranslation('hud');
   const {value, unit, text, over} = useReading(read);
   const {main, soft, warning} = useAtomValue(paletteAtom);
-  const scale = scaleToFit(SPEED_SIZE, room);
-  const size = {
-    width: SPEED_SIZE.width * scale,
-    height: SPEED_SIZE.height * scale,
-  };
+  const inLine = scaleToFit(IN_LINE, room) > scaleToFit(SPEED_SIZE, room);
+  const frame = inLine ? IN_LINE : SPEED_SIZE;
+  const scale = scaleToFit(frame, room);
+  const size = {width: frame.width * scale, height: frame.height * scale};
   return (
     <View>
       <Readout
@@ -43,20 +44,22 @@ export function Speed(room: Size): ReactElement {
         label={t('speed', {value: text})}
         style={{
           ...size,
+          flexDirection: inLine ? 'row' : 'column',
           alignItems: 'flex-end',
-          paddingTop: 14 * scale,
-          paddingRight: 13 * scale,
-          gap: 4 * scale,
+          paddingVertical: 14 * scale,
+          paddingHorizontal: 13 * scale,
+          gap: (inLine ? 0 : 4) * scale,
         }}>
         <LedDigits
           digits={value}
           height={134 * scale}
           color={over ? warning : main}
         />
-        <View style={{paddingRight: 8 * scale}}>
+        <View style={inLine ? {flex: 1} : {paddingRight: 8 * scale}}>
           <GlassText
             text={unit}
-            size={24 * scale}
+            size={(inLine ? 20 : 24) * scale}
+            width={(inLine ? 62 : 200) * scale}
             color={over ? warning : soft}
           />
         </View>

@@ -1,6 +1,7 @@
 import {useAtomValue} from 'jotai';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {paletteAtom} from '@/atoms/glass';
 import {localeAtom} from '@/atoms/settings';
@@ -12,6 +13,7 @@ import {type Reader, useReading} from '../hooks/useReading';
 import {Readout} from './Readout';
 
 const SIGNPOST_SHARE = 0.4;
+const SIGNPOSTED = /^(ramp|exit|keep|merge)/;
 
 interface Signpost {
   name: string | null;
@@ -26,7 +28,11 @@ const read: Reader<Signpost> = ({guidance}, _format, get) => {
   }
   const {street, toward, ref, exitNumber} = step;
   const name = street ? nameFor(street, get(localeAtom)) : toward;
-  return name ? {name, exitNumber, ref} : {name: ref, exitNumber};
+  // In town a road's number only takes room from its name.
+  const signposted = exitNumber !== null || SIGNPOSTED.test(step.maneuver);
+  return name
+    ? {name, exitNumber, ref: signposted ? ref : null}
+    : {name: ref, exitNumber};
 };
 
 /** The road to enter, under its exit and road numbers; the destination when there is none. */
@@ -38,7 +44,7 @@ export function Street({width, height}: Size): ReactElement {
     .filter(Boolean)
     .join(' · ');
   return (
-    <>
+    <View style={{height, alignItems: 'center'}}>
       {!!numbers && (
         <Readout name="exit" label={numbers}>
           <GlassText
@@ -60,6 +66,6 @@ export function Street({width, height}: Size): ReactElement {
           />
         </Readout>
       )}
-    </>
+    </View>
   );
 }

@@ -9,27 +9,38 @@ import {classes} from '@/components/classes';
 /** An outlined button for the HUD's black ground. It is never mirrored. */
 export function GlassButton({
   title,
+  label = title,
+  selected,
   large = false,
+  className,
   onPress,
 }: {
   title: string;
+  /** For a title that is only a symbol. */
+  label?: string;
+  /** Makes it one choice of several. */
+  selected?: boolean;
   large?: boolean;
+  className?: string;
   onPress: () => void;
 }): ReactElement {
-  const {main} = useAtomValue(paletteAtom);
+  const {main, soft, faint} = useAtomValue(paletteAtom);
   return (
     <Tappable
-      label={title}
+      label={label}
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
       onPress={onPress}
       className={classes(
-        'items-center justify-center rounded-[14px] border-2 px-3.5',
+        'items-center justify-center rounded-[14px] border-2 bg-black px-3.5',
         large && 'min-h-14 px-7',
+        className,
       )}
-      style={{borderColor: main}}>
+      style={{borderColor: selected === false ? faint : main}}>
       <Label
         weight="bold"
         className={classes('text-center', large ? 'text-xl' : 'text-[15px]')}
-        style={{color: main}}>
+        style={{color: selected === false ? soft : main}}>
         {title}
       </Label>
     </Tappable>
