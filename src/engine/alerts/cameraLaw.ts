@@ -18,8 +18,12 @@ export const CAMERA_BAN_LIST: readonly string[] = [
 export const CAMERA_BAN_MARGIN_M = 1000;
 const PROBES = 16;
 
+/** Overseas departments have codes of their own, and France's road law. */
+const OVERSEAS_FRANCE = ['GF', 'GP', 'MQ', 'RE', 'YT'];
+
 export const camerasBannedIn = (country: string | null): boolean =>
-  country === null || CAMERA_BAN_LIST.includes(country);
+  country === null ||
+  CAMERA_BAN_LIST.includes(OVERSEAS_FRANCE.includes(country) ? 'FR' : country);
 
 /** False in a banned or unknown country, and within the margin of a banned one. */
 export function camerasAllowedAt(point: Wgs84): boolean {

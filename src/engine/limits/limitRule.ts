@@ -70,7 +70,9 @@ function baseLimit(
   if (lanes !== undefined) {
     return highestLane(lanes);
   }
-  for (const key of CODE_KEYS) {
+  // A zone overrides the town's limit even where nobody has mapped its number.
+  const zoned = CODE_KEYS.some(key => directed(key)?.endsWith(':zone'));
+  for (const key of zoned ? ['zone:maxspeed'] : CODE_KEYS) {
     const code = directed(key) ?? '';
     const limit =
       key === 'zone:maxspeed' ? parseLimit(code, localUnit) : parseCode(code);

@@ -1,4 +1,5 @@
-import {bearingDeg, distanceM, wrapDeg} from '@/engine/geo/measure';
+import type {Wgs84} from '@/engine/geo/coordinate';
+import {bearingDeg, distanceM, travel, wrapDeg} from '@/engine/geo/measure';
 import type {Fix} from '@/models/Fix';
 
 import {MAX_ACCELERATION_MS2, accuracyOf} from './FixGate';
@@ -11,6 +12,12 @@ const HEADING_MIN_MS = 1.5;
 /** How far back positions are compared when a fix has no speed. */
 const WINDOW_MS = 5000;
 const SHORTEST_BASELINE_MS = 800;
+// How far positions must move, in accuracies: within the window, or from where the car stood.
+const KEEPS_MOVING_ACCURACIES = 0.6;
+const SETS_OFF_ACCURACIES = 2.2;
+const CREEPS_OFF_ACCURACIES = 3;
+/** How far each fix pulls the standing place towards itself. */
+const REST_PULL = 0.03;
 
 export interface Motion {
   /** Exactly 0 at a standstill. */
@@ -35,10 +42,11 @@ export class MotionMeter {
   /** Newest first. */
   private recent: Fix[] = [];
   private speedMs: number | null = null;
+  /** The middle of the drift, while the car stands. */
+  private rest: Wgs84 | null = null;
 
   reset(): void {
     this.recent = [];
-    this.speedMs = null;
   }
 
   measure(fix: Fix): Motion {
@@ -46,7 +54,7 @@ export class MotionMeter {
       (old, index) => fix.at - old.at <= WINDOW_MS * (index ? 1 : 2),
     );
     if (!this.recent.length) {
-      this.speedMs = null;
+      this.speedMs = this.rest = null;
     }
     const course = this.courseTo(fix);
     const derivedSpeed = !this.isBelievable(fix, course);
@@ -65,6 +73,11 @@ export class MotionMeter {
       : fix.headingDeg! % 360;
     this.recent.unshift(fix);
     this.speedMs = speedMs;
+    const rest = this.rest ?? fix;
+    this.rest =
+      speedMs === 0
+        ? travel(rest, bearingDeg(rest, fix), REST_PULL * distanceM(rest, fix))
+        : null;
     return {
       speedMs,
       headingDeg: (speedMs ?? 0) >= HEADING_MIN_MS ? headingDeg : null,
@@ -109,19 +122,18 @@ export class MotionMeter {
     const stepMs = speedBetween(earlier[0], fix);
     const clear = earlier.find(old => distanceM(old, fix) >= accuracyM);
     const from = clear ?? earlier[earlier.length - 1];
-    const wasStanding = this.speedMs === 0;
-    const neededM = accuracyM * (wasStanding ? 1.5 : 0.6);
-    if (
-      stepMs < STANDSTILL_MS ||
-      !earlier.some(old => distanceM(old, fix) >= neededM)
-    ) {
-      return this.speedMs === null &&
-        stepMs >= STANDSTILL_MS &&
-        earlier.length < 3
-        ? UNKNOWN
-        : STANDING;
-    }
     const speedMs = speedBetween(from, fix);
+    const farthestM = Math.max(...earlier.map(old => distanceM(old, fix)));
+    const moving = this.rest
+      ? stepMs >= speedMs / 2 &&
+        (farthestM >= SETS_OFF_ACCURACIES * accuracyM ||
+          distanceM(this.rest, fix) >= CREEPS_OFF_ACCURACIES * accuracyM)
+      : farthestM >= KEEPS_MOVING_ACCURACIES * accuracyM;
+    if (!moving || stepMs < STANDSTILL_MS) {
+      const tooEarly =
+        this.speedMs === null && stepMs >= STANDSTILL_MS && earlier.length < 3;
+      return tooEarly ? UNKNOWN : STANDING;
+    }
     // No car changes speed so fast: the position has slipped, unless the step before was alike.
     const priorMs = earlier[1] ? speedBetween(earlier[1], earlier[0]) : null;
     const reachMs = (MAX_ACCELERATION_MS2 / 2) * ((fix.at - from.at) / 1000);
