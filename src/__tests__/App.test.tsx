@@ -50,4 +50,4 @@ test('the whole app drives the demo from a fresh install to arrival', async () =
   await tap('Done');
   expect(screen.getByRole('button', {name: 'Free drive'})).toBeTruthy();
   expect(phone).toMatchObject({awake: false, ducking: false});
-}, 180_000);
+});
