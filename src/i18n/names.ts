@@ -24,15 +24,22 @@ const OWN_SCRIPT: Partial<Record<Locale, RegExp>> = {
 const BILINGUAL =
   /^(.*[\u3040-\ud7af][)）]?)(?:\s*[(（](.*[a-z]{2}[ -\u024f’]*)[)）]|[\s/]+((?=.*[a-z]{2})[ -\u024f’]+))$/;
 
+/** Macau writes the Portuguese first, in two words or more: "Rua do Campo 水坑尾街". */
+const LATIN_FIRST =
+  /^((?=.*[a-z]{2})[!-\u024f’]+(?: [!-\u024f’]+)+) ([\u3400-\u9fff]+)$/;
+
 export const canRead = (name: string, locale: Locale): boolean =>
   !NOT_LATIN.test(name) || !!OWN_SCRIPT[locale]?.test(name);
 
 function halfFor(name: string, locale: Locale): string {
-  const [, native, bracketed, latin] = BILINGUAL.exec(name) ?? [];
-  if (!native) {
+  const first = BILINGUAL.exec(name);
+  const last = LATIN_FIRST.exec(name);
+  const native = first?.[1] ?? last?.[2];
+  const latin = first?.[2] ?? first?.[3] ?? last?.[1];
+  if (!native || !latin) {
     return name;
   }
-  return canRead(native, locale) ? native : (bracketed ?? latin).trim();
+  return canRead(native, locale) ? native : latin.trim();
 }
 
 function translationOf(names: Names, locale: Locale): string | undefined {

@@ -31,7 +31,7 @@ export class Progress {
   private readonly leadInM: number;
   private odometerM: number | null = null;
   /** Driven since the car was last plainly on the line. */
-  private unsureM: number;
+  unsureM: number;
 
   /**
    * `leadIn` is where the car was when a route was asked for from further ahead.
@@ -102,8 +102,9 @@ export class Progress {
     if (headingDeg !== null || !this.against) {
       this.headingOffDeg = foot.headingOffDeg;
     }
-    // A standing car's fixes creep, so they move it only when it had been lost.
-    if (this.onRoute && (car.moving || !wasOnRoute || this.unsureM > 0)) {
+    // A standing car's fixes creep, and so do a crawling one's backwards.
+    const creeps = !car.moving || (headingDeg === null && foot.alongM < atM);
+    if (this.onRoute && (!creeps || !wasOnRoute || this.unsureM > 0)) {
       this.alongM = foot.alongM - this.leadInM;
     }
     this.unsureM =

@@ -11,6 +11,8 @@ const PARKED_S = 5;
 /** Standing on the route itself is more likely a red light. */
 const PARKED_ON_ROUTE_S = 120;
 const ON_THE_LINE_M = 15;
+/** An estimate may bring the car to the end only this far, as into an underground car park. */
+const GARAGE_M = 200;
 
 /** Near the end both along the route and in a straight line. A fix may overshoot. */
 export function reachedEnd(
@@ -19,7 +21,12 @@ export function reachedEnd(
   end: Wgs84,
 ): boolean {
   if (!car.trusted) {
-    return car.estimated && progress.onRoute && progress.remainingM < 1;
+    return (
+      car.estimated &&
+      progress.onRoute &&
+      progress.remainingM < 1 &&
+      progress.unsureM <= GARAGE_M
+    );
   }
   const overshootM = progress.remainingM < 1 ? 2 * (car.speedMs ?? 0) : 0;
   return (

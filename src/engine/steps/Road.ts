@@ -107,6 +107,9 @@ export class Road {
     }
     const {name, ref} = this.tags;
     const refs = listOf(other.tags.ref);
+    if (!name && !ref && !other.tags.name && !refs.length) {
+      return this.rank === other.rank && this.link === other.link;
+    }
     return (
       this.link === other.link &&
       ((!!name && name === other.tags.name) ||

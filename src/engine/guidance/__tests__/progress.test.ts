@@ -1,0 +1,302 @@
+import {
+  addRoundabout,
+  graphOf,
+  guidedDrive,
+  polar,
+  rightHandMap,
+  ring,
+} from '@testing/guidedDrive';
+
+import {travel} from '@/engine/geo/measure';
+import {finish} from '@/engine/jobs/job';
+import {prepareNeighbourhood} from '@/engine/matching/neighbourhood';
+
+function crossroads() {
+  const map = rightHandMap();
+  map.road(
+    [
+      [0, 0],
+      [0, 500],
+      [0, 900],
+    ],
+    {name: 'North Road'},
+  );
+  map.road(
+    [
+      [400, 500],
+      [0, 500],
+      [-300, 500],
+    ],
+    {name: 'Cross Road'},
+  );
+  map.road(
+    [
+      [-300, 500],
+      [-300, 900],
+    ],
+    {name: 'Last Road'},
+  );
+  return map;
+}
+const LEFT = [
+  [0, 0],
+  [0, 500],
+  [-300, 500],
+  [-300, 900],
+];
+
+test('report 8: in a tunnel the countdown runs on, and its exit is spoken in time', async () => {
+  const map = rightHandMap();
+  map.road(
+    [
+      [0, 0],
+      [0, 500],
+    ],
+    {highway: 'motorway'},
+  );
+  map.road(
+    [
+      [0, 500],
+      [0, 2000],
+      [0, 3000],
+    ],
+    {highway: 'motorway', tunnel: 'yes'},
+  );
+  const ramp = [
+    [0, 2000],
+    [60, 2300],
+    [200, 2800],
+  ];
+  map.road(ramp, {highway: 'motorway_link', oneway: 'yes'});
+  const {seconds, said, asks} = await guidedDrive(map, {
+    route: [[0, 0], ...ramp],
+    kmh: 100,
+    gaps: [[500, 2300]],
+  });
+  const inside = seconds.filter(({trueM}) => trueM > 600 && trueM < 1990);
+  for (const {car, next, trueM} of inside) {
+    expect(car.estimated).toBe(true);
+    expect(Math.abs(next.distanceM - (2000 - trueM))).toBeLessThan(40);
+  }
+  const now = said.find(({text}) => text === 'Take the exit on the right');
+  expect(2000 - now.trueM).toBeGreaterThan(120);
+  expect(asks).toEqual([]);
+});
+
+test('report 8: once the estimate runs out, no frozen countdown is shown', async () => {
+  const map = rightHandMap();
+  const road = [
+    [0, 0],
+    [0, 30000],
+  ];
+  map.road(road, {highway: 'primary'});
+  const {seconds} = await guidedDrive(map, {
+    route: road,
+    kmh: 100,
+    gaps: [[300, 29000]],
+  });
+  const blind = seconds.filter(({car}) => !car.trusted && !car.estimated);
+  expect(blind.length).toBeGreaterThan(0);
+  expect(blind.every(({next}) => next === null)).toBe(true);
+  expect(seconds.at(-1).state).toBe('arrived');
+});
+
+test('an estimate that runs to the end of a long tunnel is no arrival', async () => {
+  const {seconds} = await guidedDrive(crossroads(), {
+    route: LEFT,
+    gaps: [[100, 1000]],
+    stops: [{atM: 300, seconds: 40}],
+  });
+  expect(seconds.find(({state}) => state === 'arrived').trueM).toBeGreaterThan(
+    1160,
+  );
+});
+
+test('report 17: waiting to turn left, the left turn stays', async () => {
+  const {seconds} = await guidedDrive(crossroads(), {
+    route: LEFT,
+    stops: [{atM: 499, seconds: 30}],
+    edit: fixes =>
+      fixes.map(fix => (fix.speedMs ? fix : {...fix, ...travel(fix, 270, 20)})),
+  });
+  const shown = keep =>
+    new Set(seconds.filter(keep).map(({next}) => next.step.maneuver));
+  expect(shown(({trueM}) => trueM < 503)).toEqual(new Set(['turn-left']));
+  expect(shown(({trueM}) => trueM > 530 && trueM < 790)).toEqual(
+    new Set(['turn-right']),
+  );
+});
+
+describe('report 18', () => {
+  test('parking at a pin away from the route’s end is arrival', async () => {
+    const {states} = await guidedDrive(crossroads(), {
+      route: [
+        [0, 0],
+        [0, 500],
+        [100, 500],
+      ],
+      pin: [100, 400],
+      driven: [
+        [0, 0],
+        [0, 390],
+        [90, 390],
+      ],
+      kmh: alongM => (alongM < 380 ? 50 : 15),
+      stops: [{atM: 478, seconds: 15}],
+    });
+    expect(states.at(-1)).toBe('arrived');
+  });
+
+  test('passing over the pin, or queueing above it, is not', async () => {
+    const map = rightHandMap();
+    const route = [
+      [0, 0],
+      [0, 600],
+      [200, 600],
+      [200, 300],
+      [5, 300, 1],
+    ];
+    map.road(route);
+    const {seconds} = await guidedDrive(map, {
+      route,
+      stops: [{atM: 300, seconds: 45}],
+    });
+    expect(
+      seconds.find(({state}) => state === 'arrived').trueM,
+    ).toBeGreaterThan(1260);
+  });
+});
+
+test('report 19: a destination 10 m after the last turn is reached', async () => {
+  const {states} = await guidedDrive(crossroads(), {
+    route: [
+      [0, 0],
+      [0, 500],
+      [10, 500],
+    ],
+    driven: [
+      [0, 0],
+      [0, 500],
+      [200, 500],
+    ],
+  });
+  expect(states).toEqual(['navigating', 'arrived']);
+});
+
+test('report 19: a fix may overshoot the end', async () => {
+  const {states} = await guidedDrive(crossroads(), {
+    route: [
+      [0, 0],
+      [0, 700],
+    ],
+    driven: [
+      [0, 0],
+      [0, 900],
+    ],
+    kmh: 130,
+    edit: fixes => fixes.filter((_, second) => second !== 19 && second !== 20),
+  });
+  expect(states).toEqual(['navigating', 'arrived']);
+});
+
+describe('report 20', () => {
+  test('a distant fix level with the route’s end is no arrival', async () => {
+    const {states} = await guidedDrive(crossroads(), {
+      route: [
+        [0, 400],
+        [0, 460],
+      ],
+      driven: [
+        [400, 500],
+        [100, 500],
+      ],
+      world: {findRoute: async () => null},
+    });
+    expect(states).not.toContain('arrived');
+  });
+
+  test('arrival is said once, and is final', async () => {
+    const {states, texts, asks} = await guidedDrive(crossroads(), {
+      route: [
+        [0, 0],
+        [0, 300],
+      ],
+      driven: LEFT,
+    });
+    expect(states).toEqual(['navigating', 'arrived']);
+    expect(texts.filter(text => text === 'You have arrived')).toHaveLength(1);
+    expect(asks).toEqual([]);
+  });
+});
+
+test('a roundabout stays on the glass until its exit', async () => {
+  const map = addRoundabout(rightHandMap(), false, [0, 90, 180, 270]);
+  const {seconds} = await guidedDrive(map, {
+    route: [polar(180, 400), ...ring(180, -90), polar(-90, 400)],
+    kmh: 30,
+  });
+  const inside = seconds.filter(({trueM}) => trueM > 390 && trueM < 470);
+  expect(inside.every(({next}) => next.step.roundaboutExit === 3)).toBe(true);
+});
+
+describe('steps derived again as the roads arrive', () => {
+  test('a route from major roads gains its exit number before it is near', async () => {
+    const map = addRoundabout(rightHandMap(), false, [0, 180], {
+      highway: 'primary',
+    });
+    map.road([polar(90, 20), polar(90, 400)]);
+    map.road(
+      [
+        [0, -6000],
+        [0, -400],
+      ],
+      {highway: 'primary', name: 'Arm 180'},
+    );
+    const {texts} = await guidedDrive(map, {
+      route: [[0, -6000], ...ring(180, 0), polar(0, 400)],
+      graph: graphOf(map, 'major'),
+      kmh: 80,
+    });
+    expect(texts.filter(text => /roundabout/.test(text))).toEqual([
+      expect.stringMatching(
+        /^In one and a half kilometers, take the second exit/,
+      ),
+      expect.stringMatching(/^In 500 meters, take the second exit/),
+      'Take the second exit at the roundabout',
+    ]);
+  });
+
+  test('roads that come late repeat no prompt and lose none', async () => {
+    const map = crossroads();
+    const drive = async arrivesAt => {
+      let loaded = false;
+      const {stored} = map.roadData();
+      const {said} = await guidedDrive(map, {
+        route: LEFT,
+        graph: null,
+        world: {
+          roadData: {
+            stored: (layer, keys) => stored(layer, loaded ? keys : []),
+          },
+        },
+        async before(host, second, at) {
+          if (second === arrivesAt) {
+            loaded = true;
+            const roads = finish(
+              prepareNeighbourhood(map.cells('roads'), map.at([0, 0])),
+            );
+            await host.send({type: 'roads', roads, at});
+          }
+        },
+      });
+      return said.map(
+        ({prompt}) => `${prompt.step?.maneuver} ${prompt.distanceM === null}`,
+      );
+    };
+    const never = await drive(-1);
+    expect(never).toContain('turn-left true');
+    for (const second of [10, 22, 34, 38]) {
+      expect(await drive(second)).toEqual(never);
+    }
+  });
+});
