@@ -65,7 +65,11 @@ export const phone = Object.assign(newPhone(), {
     const all = listeners.get(name) ?? new Set();
     const own = event => listener(event);
     listeners.set(name, all.add(own));
-    return {remove: () => void all.delete(own)};
+    return {
+      remove: () => {
+        all.delete(own);
+      },
+    };
   },
 
   emit(name, event?) {
@@ -78,7 +82,7 @@ export const phone = Object.assign(newPhone(), {
   },
 
   /** What is left out is unknown, and reported as this platform reports that. */
-  moveTo({lat, lon, speedMs, headingDeg, accuracyM = 5, altitudeM, at}: any) {
+  moveTo({lat, lon, speedMs, headingDeg, accuracyM = 5, altitudeM, at}) {
     const unknown = Platform.OS === 'ios' ? -1 : 0;
     const coords = {
       latitude: lat,

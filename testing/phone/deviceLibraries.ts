@@ -103,7 +103,9 @@ export const fileSystem = {
     }
     within(path).forEach(file => phone.files.delete(file));
   },
-  writeFile: async (path, content) => void phone.files.set(path, content),
+  writeFile: async (path, content) => {
+    phone.files.set(path, content);
+  },
 };
 
 /** The driver always closes the sheet without choosing an app. */

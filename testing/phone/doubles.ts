@@ -35,7 +35,9 @@ for (const [name, double] of Object.entries(DOUBLES)) {
 Object.defineProperty(AppState, 'currentState', {get: () => phone.appState});
 Object.assign(AppState, {addEventListener: phone.addListener});
 
-const open = async target => void phone.opened.push(target);
+const open = async target => {
+  phone.opened.push(target);
+};
 Object.assign(Linking, {
   openURL: open,
   sendIntent: open,

@@ -39,7 +39,9 @@ export const audio = {
   createAudioPlayer(source) {
     let atEnd = false;
     return {
-      seekTo: async () => void (atEnd = false),
+      seekTo: async () => {
+        atEnd = false;
+      },
       play() {
         if (!atEnd) {
           phone.sounds.push(source);

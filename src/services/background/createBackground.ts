@@ -26,7 +26,7 @@ function androidBackground({i18n}: Services): Background {
   const native = androidModule();
 
   // Android refuses the service to an app that is not in front or has no access to location.
-  const start = (): void =>
+  const start = (): void => {
     void native
       .startDrive(
         i18n.t('native:drive.title'),
@@ -34,6 +34,7 @@ function androidBackground({i18n}: Services): Background {
         i18n.t('native:drive.stop'),
       )
       .catch(() => undefined);
+  };
 
   return {
     isInFront,

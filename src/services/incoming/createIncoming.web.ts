@@ -26,7 +26,9 @@ export function createIncoming(_services: Services): Incoming {
           listener(item);
         }
       });
-      return () => void (subscribed = false);
+      return () => {
+        subscribed = false;
+      };
     },
   };
 }

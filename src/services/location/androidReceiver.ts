@@ -57,11 +57,12 @@ export function androidReceiver(): Receiver {
       );
       return () => subscriptions.forEach(subscription => subscription.remove());
     },
-    openSettings: () =>
+    openSettings: () => {
       void access().then(now =>
         now === 'off'
           ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
           : Linking.openSettings(),
-      ),
+      );
+    },
   };
 }

@@ -65,6 +65,8 @@ export function iosReceiver(): Receiver {
         void native.setLocating(false);
       };
     },
-    openSettings: () => void Linking.openSettings(),
+    openSettings: () => {
+      void Linking.openSettings();
+    },
   };
 }

@@ -22,7 +22,9 @@ export function createNetwork(_services: Services): Network {
     isOnline: () => online,
     onChange(listener) {
       listeners.add(listener);
-      return () => void listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+      };
     },
   };
 }

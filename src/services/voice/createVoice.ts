@@ -72,7 +72,9 @@ export function createVoice({device}: Services): Voice {
         onStopped: () => onEnd(false),
         onError: () => onEnd(false),
       }),
-    hush: () => void Speech.stop(),
+    hush: () => {
+      void Speech.stop();
+    },
     play: tone => inTurn(() => sound(TONES[tone])),
     setDucking: ducking =>
       inTurn(ducking ? duck : () => native.setDucking(false)),

@@ -50,10 +50,11 @@ export function createVoice({device}: Services): Voice {
     },
     hush: () => speechSynthesis.cancel(),
     // A page may play nothing until it has been touched.
-    play: tone =>
+    play: tone => {
       void new Audio(Asset.fromModule(TONES[tone]).uri)
         .play()
-        .catch(() => undefined),
+        .catch(() => undefined);
+    },
     setDucking: () => undefined,
     isInCall: () => false,
   });

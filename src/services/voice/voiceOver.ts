@@ -144,7 +144,9 @@ export function voiceOver(speaker: Loudspeaker): Voice {
         listener(true);
       }
       checkCall();
-      return () => void callListeners.delete(listener);
+      return () => {
+        callListeners.delete(listener);
+      };
     },
   };
 }

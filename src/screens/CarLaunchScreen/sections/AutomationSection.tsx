@@ -14,10 +14,11 @@ const STEPS = [1, 2, 3, 4] as const;
 export function AutomationSection(): ReactElement {
   const {t} = useTranslation('native');
   const toast = useSetAtom(toastAtom);
-  const openShortcuts = (): void =>
+  const openShortcuts = (): void => {
     void Linking.openURL('shortcuts://').catch(() =>
       toast({message: t('car.ios.missing')}),
     );
+  };
   return (
     <Section title={t('car.ios.heading')}>
       <View className="gap-4 px-5 pb-3 pt-1">

@@ -18,10 +18,11 @@ export function BluetoothSection(): ReactElement {
   const {t} = useTranslation(['native', 'common']);
   const {chosen, listing, devices, problem, list, choose, forget} =
     useCarChoice();
-  const openSettings = (): void =>
+  const openSettings = (): void => {
     void (problem === 'nonePaired'
       ? Linking.sendIntent('android.settings.BLUETOOTH_SETTINGS')
       : Linking.openSettings());
+  };
   return (
     <Section title={t('car.android.heading')}>
       <Label className="px-5 py-1 text-sm text-muted">
