@@ -1,9 +1,17 @@
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
+import {localeAtom} from '@/atoms/settings';
 import {toastAtom} from '@/atoms/toast';
+import {pinnedDestination} from '@/deeplink/sharedPlace';
 import {isExact} from '@/engine/places/standing';
+import {STREET_WITHIN_M, streetAt} from '@/engine/places/streetAt';
+import {keysAround} from '@/engine/roads/grid';
+import {nameFor} from '@/i18n/names';
 import type {Fix} from '@/models/Fix';
+import type {Destination} from '@/models/Place';
+import type {Services} from '@/services/Services';
+import {runJob} from '@/services/jobs/runJob';
 import type {LocationService} from '@/services/location/LocationService';
 
 import {useLocationAccess} from './useLocationAccess';
@@ -28,10 +36,21 @@ async function exactFix(location: LocationService): Promise<Fix | null> {
   });
 }
 
+/** From stored roads only: keeping a position makes no request. */
+async function streetNameAt(
+  {roadData, store}: Services,
+  at: Fix,
+): Promise<string | null> {
+  const keys = keysAround('roads', at, STREET_WITHIN_M);
+  const {cells} = await roadData.stored('roads', keys);
+  const names = await runJob(streetAt(cells, at));
+  return names && nameFor(names, store.get(localeAtom));
+}
+
 interface CurrentPosition {
   finding: boolean;
-  /** Calls back with a fix good enough to keep as a place, or tells the driver why there is none. */
-  find: (onFound: (fix: Fix) => void) => void;
+  /** Calls back with a position exact enough to keep, or tells the driver why there is none. */
+  find: (onFound: (spot: Destination) => void) => void;
 }
 
 export function useCurrentPosition(): CurrentPosition {
@@ -54,13 +73,17 @@ export function useCurrentPosition(): CurrentPosition {
       const fix = await exactFix(location);
       if (!fix) {
         store.set(toastAtom, {message: t('position.none')});
+        return null;
       }
-      return fix;
+      const spot = pinnedDestination(t, fix);
+      const street = await streetNameAt(services, fix);
+      return street ? {...spot, label: t('near', {street})} : spot;
     },
   });
   return {
     finding: isPending,
     // A callback given to `mutate` is dropped once the screen has been left.
-    find: onFound => mutate(undefined, {onSuccess: fix => fix && onFound(fix)}),
+    find: onFound =>
+      mutate(undefined, {onSuccess: spot => spot && onFound(spot)}),
   };
 }

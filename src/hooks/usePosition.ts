@@ -9,7 +9,10 @@ import {useInFront} from './useInFront';
 import {useServices} from './useServices';
 
 interface Position {
+  /** Null until a fix has come since the screen came to the front. */
   fix: Fix | null;
+  /** The same, but kept while the screen is away. */
+  lastFix: Fix | null;
   /** Null until it is known. */
   access: LocationAccess | null;
 }
@@ -21,27 +24,27 @@ interface Position {
 export function usePosition(stepM: number): Position {
   const services = useServices();
   const inFront = useInFront();
-  const [fix, setFix] = useState<Fix | null>(null);
+  const [lastFix, setFix] = useState<Fix | null>(null);
+  const [live, setLive] = useState(false);
   const [access, setAccess] = useState<LocationAccess | null>(null);
   useEffect(() => {
     if (!inFront) {
       return;
     }
-    const stop = services.location.watch(
-      next =>
-        setFix(last =>
-          last &&
-          distanceM(last, next) < stepM &&
-          (isExact(last) || !isExact(next))
-            ? last
-            : next,
-        ),
-      setAccess,
-    );
+    const stop = services.location.watch(next => {
+      setLive(true);
+      setFix(last =>
+        last &&
+        distanceM(last, next) < stepM &&
+        (isExact(last) || !isExact(next))
+          ? last
+          : next,
+      );
+    }, setAccess);
     return () => {
       stop();
-      setFix(null);
+      setLive(false);
     };
   }, [services, inFront, stepM]);
-  return {fix, access};
+  return {fix: live ? lastFix : null, lastFix, access};
 }

@@ -22,6 +22,7 @@ export function PlaceRow({
   parts?: {text: string; matched: boolean}[];
   detail?: string;
   distance?: string;
+  /** A button of the row's own. False keeps its space, so that distances line up. */
   end?: ReactNode;
   onPress: () => void;
   onLongPress?: () => void;
@@ -58,7 +59,7 @@ export function PlaceRow({
         </View>
         {!!distance && <Label className="text-sm text-muted">{distance}</Label>}
       </Tappable>
-      <View className="min-w-11 flex-row">{end}</View>
+      <View className={end === undefined ? 'w-3' : 'w-11'}>{end}</View>
     </View>
   );
 }

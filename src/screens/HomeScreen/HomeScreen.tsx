@@ -20,6 +20,7 @@ import {MenuSection} from './sections/MenuSection';
 import {PlacesSection} from './sections/PlacesSection';
 import {SearchSection} from './sections/SearchSection';
 import {useResumeOffer} from './useResumeOffer';
+import {useUsualTrips} from './useUsualTrips';
 
 const COLUMN = 'w-full max-w-[720px] self-center';
 
@@ -30,6 +31,7 @@ export function HomeScreen(): ReactElement {
   const startDrive = useStartDrive();
   const {isPro} = usePro();
   const offer = useResumeOffer();
+  useUsualTrips();
   const isSetUp = useAtomValue(profilesAtom).length > 0;
   const dark = useColorScheme() === 'dark';
   const lightBar = useIsFocused() || dark;

@@ -1,6 +1,3 @@
-import {useTranslation} from 'react-i18next';
-
-import {pinnedDestination} from '@/deeplink/sharedPlace';
 import {type SearchRow, isSaved} from '@/engine/places/searchRows';
 import {useCurrentPosition} from '@/hooks/useCurrentPosition';
 import {useGoTo} from '@/hooks/useGoTo';
@@ -16,7 +13,6 @@ export interface Choice {
 
 /** What choosing a place does: save it, drive to a saved one, or preview a new one. */
 export function useChoice({navigation, route}: ScreenProps<'Search'>): Choice {
-  const {t} = useTranslation('places');
   const edits = usePlaceEdits();
   const goTo = useGoTo();
   const position = useCurrentPosition();
@@ -39,11 +35,8 @@ export function useChoice({navigation, route}: ScreenProps<'Search'>): Choice {
     choose,
     findingHere: position.finding,
     chooseHere: () =>
-      position.find(fix => {
-        const place = edits.save(
-          saveAs ?? 'favorite',
-          pinnedDestination(t, fix),
-        );
+      position.find(spot => {
+        const place = edits.save(saveAs ?? 'favorite', spot);
         // A bare position wants a name before it is any use on a chip.
         if (place && place.kind === 'favorite') {
           navigation.replace('PlaceEdit', {placeId: place.id});

@@ -1,5 +1,5 @@
 import {useAtomValue} from 'jotai';
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 
 import {lastPositionAtom} from '@/atoms/drive';
 import {placesAtom} from '@/atoms/places';
@@ -24,11 +24,7 @@ export interface SearchCentre {
 export function useSearchCentre(): SearchCentre {
   const services = useServices();
   const askForLocation = useLocationAccess();
-  const {fix, access} = usePosition(CENTRE_STEP_M);
-  const [lastFix, keep] = useState(fix);
-  if (fix && fix !== lastFix) {
-    keep(fix);
-  }
+  const {lastFix, access} = usePosition(CENTRE_STEP_M);
   const last = useAtomValue(lastPositionAtom);
   const [firstSaved] = useAtomValue(placesAtom);
   const centre = lastFix ?? last ?? firstSaved;

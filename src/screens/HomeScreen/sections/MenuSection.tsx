@@ -12,14 +12,14 @@ import {Section} from '@/components/Section';
 import {usePro} from '@/hooks/usePro';
 
 export function MenuSection(): ReactElement {
-  const {t} = useTranslation(['home', 'places']);
+  const {t} = useTranslation(['home', 'places', 'trips', 'obd', 'settings']);
   const navigation = useNavigation();
   const {isPro, requirePro} = usePro();
   return (
     <Section>
       <ListRow
         icon={Route}
-        title={t('trips')}
+        title={t('trips:title')}
         onPress={() => navigation.navigate('Trips')}
       />
       <ListRow
@@ -34,7 +34,7 @@ export function MenuSection(): ReactElement {
       />
       <ListRow
         icon={Bluetooth}
-        title={t('obd')}
+        title={t('obd:title')}
         locked={!isPro}
         onPress={async () => {
           if (await requirePro('obd')) {
@@ -44,7 +44,7 @@ export function MenuSection(): ReactElement {
       />
       <ListRow
         icon={Settings}
-        title={t('settings')}
+        title={t('settings:title')}
         onPress={() => navigation.navigate('Settings')}
       />
     </Section>

@@ -3,7 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -13,8 +13,10 @@ import {ListRow} from '@/components/ListRow';
 import {OverviewMap} from '@/components/OverviewMap';
 import {type Wgs84, positionOf} from '@/engine/geo/coordinate';
 import {distanceM, travel} from '@/engine/geo/measure';
+import {keysAround} from '@/engine/roads/grid';
 import {useCurrentPosition} from '@/hooks/useCurrentPosition';
 import {useFormat} from '@/hooks/useFormat';
+import {useServices} from '@/hooks/useServices';
 
 const MAP_RADIUS_M = 200;
 /** The map holds still until the pin nears its edge. */
@@ -40,6 +42,13 @@ export function PinEditor({
   const format = useFormat();
   const position = useCurrentPosition();
   const [centre, setCentre] = useState(pin);
+  const {roadData} = useServices();
+  useEffect(() => {
+    const leaving = new AbortController();
+    const keys = keysAround('roads', centre, MAP_RADIUS_M);
+    void roadData.load('roads', keys, 'asked', leaving.signal);
+    return () => leaving.abort();
+  }, [roadData, centre]);
   const move = (to: Wgs84): void => {
     onMove(to);
     if (distanceM(centre, to) > FOLLOW_BEYOND_M) {
@@ -76,7 +85,7 @@ export function PinEditor({
         icon={LocateFixed}
         title={t(position.finding ? 'position.finding' : 'edit.toHere')}
         end={null}
-        onPress={() => position.find(fix => move(positionOf(fix)))}
+        onPress={() => position.find(spot => move(positionOf(spot)))}
       />
     </View>
   );

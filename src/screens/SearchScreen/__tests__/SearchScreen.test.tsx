@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {HOME, openPlacesApp, pass} from '@testing/openPlacesApp';
+import {HOME, happen, openPlacesApp, pass, phone} from '@testing/openPlacesApp';
 
 import {placesAtom} from '@/atoms/places';
 import {ServiceError} from '@/services/ServiceError';
@@ -56,8 +56,7 @@ test('offline it says so, still finds what is saved, and asks again after a down
   await type('mill');
   expect(screen.getByText('Search needs a connection')).toBeTruthy();
   expect(row('Home, 5 Mill Lane')).toBeTruthy();
-  await app.morePlaces();
-  await pass(100);
+  await happen(() => phone.emit('places'));
   expect(row('Mill Park')).toBeTruthy();
   expect(screen.queryByText('Search needs a connection')).toBeNull();
 });
@@ -78,7 +77,7 @@ test('a star saves a result, and the row stays where it is', async () => {
 });
 
 test('pasted coordinates are a place, and bad ones are never searched for', async () => {
-  const app = await openSearch({at: null});
+  const app = await openSearch({prepare: () => (phone.location = 'unasked')});
   expect(screen.getByText(/isn’t known yet/)).toBeTruthy();
   await type('geo:0,0');
   expect(screen.getByText(/empty or out of range/)).toBeTruthy();
@@ -101,9 +100,8 @@ describe('by voice', () => {
   async function say(sentence, options, button = 'Search by voice') {
     const app = await openSearch(options, button);
     app.search.mockResolvedValue([result('Old Mill'), result('Mill', 53.4)]);
-    await app.hear(sentence.slice(0, 2), false);
-    await app.hear(sentence, true);
-    await pass(100);
+    await happen(() => phone.hear(sentence.slice(0, 2), false));
+    await happen(() => phone.hear(sentence));
     return app;
   }
 
@@ -111,10 +109,8 @@ describe('by voice', () => {
     const app = await say('Take me to Old Mill');
     expect(field().props.defaultValue).toBe('Old Mill');
     expect(app.search).toHaveBeenCalledTimes(1);
-    expect(app.services.voice.say.mock.calls).toEqual([
-      ['Found Old Mill.', 'en', 1],
-    ]);
     await pass(4500);
+    expect(phone.spoken).toMatchObject([{text: 'Found Old Mill.'}]);
     expect(app.route().name).toBe('Search');
     await pass(600);
     expect(app.route().params).toMatchObject({
@@ -125,6 +121,7 @@ describe('by voice', () => {
 
   test.each([
     ['Cancel', app => app.tap('Cancel')],
+    ['leaving the app', () => happen(() => phone.setAppState('background'))],
     ['typing', () => type('Old Mil')],
   ])('%s stops the countdown', async (_, interrupt) => {
     const app = await say('Old Mill');
@@ -147,7 +144,7 @@ describe('by voice', () => {
     await pass(5500);
     expect(app.plan().destination).toMatchObject({label: '家', lat: HOME.lat});
     expect(app.search).not.toHaveBeenCalled();
-    expect(app.services.voice.say).not.toHaveBeenCalled();
+    expect(phone.spoken).toEqual([]);
   });
 
   test('“work” before Work is set leads to setting it', async () => {
@@ -165,8 +162,10 @@ describe('by voice', () => {
   });
 
   test('with no recognizer it says so and offers typing', async () => {
-    const speech = {access: async () => 'unavailable'};
-    await openSearch({given: {speech}}, 'Search by voice');
+    const prepare = () => (phone.recognizer.available = false);
+    await openSearch({prepare}, 'Search by voice');
+    // iOS finds out only by trying.
+    await happen(() => phone.emit('error', {error: 'audio-capture'}));
     expect(screen.getByText(/no speech recognition/)).toBeTruthy();
     expect(row('Type instead')).toBeTruthy();
   });

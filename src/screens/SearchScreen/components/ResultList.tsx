@@ -1,8 +1,10 @@
+import {useAtomValue} from 'jotai';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {roadDownloadAtom} from '@/atoms/roadData';
 import {EmptyState} from '@/components/EmptyState';
 import {MapCredit} from '@/components/MapCredit';
 import type {SearchRow} from '@/engine/places/searchRows';
@@ -22,6 +24,7 @@ export function ResultList({
   onChoose: (row: SearchRow) => void;
 }): ReactElement {
   const {t} = useTranslation(['search', 'places']);
+  const downloading = useAtomValue(roadDownloadAtom) !== null;
   return (
     <RowScroller>
       {input?.kind === 'short-link' && (
@@ -50,7 +53,7 @@ export function ResultList({
         />
       ))}
       {found.results.length > 0 && <MapCredit />}
-      {found.answered && rows.length === 0 && (
+      {found.answered && rows.length === 0 && !downloading && (
         <EmptyState
           icon={SearchX}
           title={t('nothing.title')}

@@ -51,18 +51,21 @@ export function ResultRow({
       }
       onPress={() => onChoose(row)}
       end={
-        starred &&
-        !anchor && (
-          <IconButton
-            icon={PLACE_ICONS.favorite}
-            label={t(saved ? 'unstar' : 'star', {name: destination.label})}
-            tone={saved ? 'accent' : 'faint'}
-            filled={!!saved}
-            onPress={() =>
-              saved ? edits.remove(saved) : edits.save('favorite', destination)
-            }
-          />
-        )
+        starred
+          ? !anchor && (
+              <IconButton
+                icon={PLACE_ICONS.favorite}
+                label={t(saved ? 'unstar' : 'star', {name: destination.label})}
+                tone={saved ? 'accent' : 'faint'}
+                filled={!!saved}
+                onPress={() =>
+                  saved
+                    ? edits.remove(saved)
+                    : edits.save('favorite', destination)
+                }
+              />
+            )
+          : undefined
       }
     />
   );

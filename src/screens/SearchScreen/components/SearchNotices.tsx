@@ -1,14 +1,17 @@
+import {useAtomValue} from 'jotai';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, Platform} from 'react-native';
 
+import {roadDownloadAtom} from '@/atoms/roadData';
 import {Notice} from '@/components/Notice';
 
 import type {Search} from '../useSearch';
+import {DownloadProgress} from './DownloadProgress';
 
 /** Whatever stands between the driver and an answer, each with its way forward. */
 export function SearchNotices({
-  search: {listening, centre, found},
+  search: {listening, centre, found, input},
   onListen,
   onType,
 }: {
@@ -17,6 +20,8 @@ export function SearchNotices({
   onType: () => void;
 }): ReactElement {
   const {t} = useTranslation(['search', 'places', 'common']);
+  const download = useAtomValue(roadDownloadAtom);
+  const downloading = download && input?.kind === 'query';
   const {state} = listening;
   const typing = {label: t('voice.type'), onPress: onType};
   const afterVoice = {
@@ -46,7 +51,8 @@ export function SearchNotices({
             action={{label: t('locate'), onPress: centre.locate}}
           />
         ))}
-      {found.failure && (
+      {downloading && <DownloadProgress {...download} />}
+      {found.failure && !downloading && (
         <Notice
           message={t(found.failure === 'offline' ? 'offline' : 'noAnswer')}
           action={{label: t('common:retry'), onPress: found.retry}}

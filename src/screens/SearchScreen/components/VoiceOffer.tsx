@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -6,6 +6,7 @@ import {localeAtom, settingsAtom} from '@/atoms/settings';
 import {Button} from '@/components/Button';
 import {Label} from '@/components/Label';
 import {ProgressBar} from '@/components/ProgressBar';
+import {useCountdown} from '@/hooks/useCountdown';
 import {useServices} from '@/hooks/useServices';
 import type {Destination} from '@/models/Place';
 
@@ -23,8 +24,7 @@ export function VoiceOffer({
 }): ReactElement {
   const {t} = useTranslation(['search', 'common']);
   const services = useServices();
-  const [seconds, setSeconds] = useState(CHOSEN_AFTER_S);
-  const choose = useEffectEvent(onChoose);
+  const seconds = useCountdown(CHOSEN_AFTER_S, true, onChoose);
 
   const sentence = t('voice.found', {name: label});
   useEffect(() => {
@@ -43,16 +43,7 @@ export function VoiceOffer({
     };
   }, [services, sentence]);
 
-  useEffect(() => {
-    const ticks = setInterval(() => setSeconds(left => left - 1), 1000);
-    const timer = setTimeout(() => choose(), CHOSEN_AFTER_S * 1000);
-    return () => {
-      clearInterval(ticks);
-      clearTimeout(timer);
-    };
-  }, []);
-
-  const countdown = t('voice.choosing', {seconds: Math.max(1, seconds)});
+  const countdown = t('voice.choosing', {seconds});
   return (
     <View className="gap-3 border-t border-line px-5 py-4">
       <View>

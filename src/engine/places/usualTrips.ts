@@ -1,0 +1,49 @@
+import {type Wgs84, positionOf} from '@/engine/geo/coordinate';
+import {distanceM} from '@/engine/geo/measure';
+import type {Place} from '@/models/Place';
+
+/** Road servers are rationed, so only the first favourites count, and only nearby. */
+const USUAL_FAVORITES = 3;
+const FURTHEST_ERRAND_M = 30_000;
+const FURTHEST_COMMUTE_M = 120_000;
+const SHORTEST_TRIP_M = 200;
+
+export interface UsualTrip {
+  from: Wgs84;
+  to: Wgs84;
+}
+
+const within =
+  (furthestM: number) =>
+  ({from, to}: UsualTrip): boolean =>
+    distanceM(from, to) >= SHORTEST_TRIP_M && distanceM(from, to) <= furthestM;
+
+/** One-way streets make the way back a trip of its own. */
+const bothWays = (from: Wgs84, to: Wgs84): UsualTrip[] => [
+  {from, to},
+  {from: to, to: from},
+];
+
+/**
+ * The trips that should start without a signal, most wanted first: from the car
+ * to Home and Work, between the two, and from Home to the first favourites.
+ * `places` are in list order.
+ */
+export function usualTrips(places: Place[], car: Wgs84 | null): UsualTrip[] {
+  const anchors = places.filter(p => p.kind !== 'favorite').map(positionOf);
+  const favorites = places.filter(p => p.kind === 'favorite');
+  const away =
+    car && anchors.every(to => distanceM(car, to) >= SHORTEST_TRIP_M);
+  const base = anchors[0] ?? car;
+  const commutes = [
+    ...(away ? anchors.map(to => ({from: car, to})) : []),
+    ...(anchors[1] ? bothWays(anchors[0], anchors[1]) : []),
+  ];
+  const errands = favorites
+    .slice(0, USUAL_FAVORITES)
+    .flatMap(place => (base ? bothWays(base, positionOf(place)) : []));
+  return [
+    ...commutes.filter(within(FURTHEST_COMMUTE_M)),
+    ...errands.filter(within(FURTHEST_ERRAND_M)),
+  ];
+}
