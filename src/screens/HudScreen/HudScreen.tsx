@@ -8,6 +8,7 @@ import {classes} from '@/components/classes';
 import {useGlassMode} from '@/components/glass/useGlassMode';
 import {useSafePadding} from '@/components/glass/useSafePadding';
 
+import {DatumHint} from './components/DatumHint';
 import {DemoHint} from './components/DemoHint';
 import {Glass} from './components/Glass';
 import {OptionsPanel} from './components/OptionsPanel';
@@ -52,7 +53,9 @@ export function HudScreen(): ReactElement {
         {!optionsOpen &&
           (isDemo ? (
             <DemoHint upright={demoUpright} onChange={setDemoUpright} />
-          ) : null)}
+          ) : (
+            <DatumHint />
+          ))}
       </View>
       {optionsOpen && (
         <PanelFrame beside={sideways} onIdle={flat ? closeOptions : undefined}>

@@ -3,11 +3,11 @@ import Palette from 'lucide-react-native/icons/palette';
 import X from 'lucide-react-native/icons/x';
 import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, type ViewStyle} from 'react-native';
 
 import {paletteAtom} from '@/atoms/glass';
 import {Tappable} from '@/components/Tappable';
-import {classes} from '@/components/classes';
+import type {Point} from '@/engine/glass/box';
 import type {Corner} from '@/engine/glass/projection';
 import {useServices} from '@/hooks/useServices';
 
@@ -19,10 +19,13 @@ const HINT_SHOWN_MS = 2500;
 /** The way out, and the way to the options while the phone is not lying on the dashboard. */
 export function CornerButtons({
   corner: {right, bottom, upright},
+  nudge,
   tapExits,
   onOptions,
 }: {
   corner: Corner;
+  /** The pixel shift. */
+  nudge: Point;
   /** Otherwise it takes a hold, so that a stray touch ends nothing. */
   tapExits: boolean;
   onOptions?: () => void;
@@ -42,16 +45,17 @@ export function CornerButtons({
     }
   }, [touch, drive]);
 
-  const fromCorner = (distance: number): object => ({
+  const fromCorner = (distance: number): ViewStyle => ({
     position: 'absolute',
     [right ? 'right' : 'left']: distance,
     [bottom ? 'bottom' : 'top']: distance,
+    transform: [{translateX: nudge.x}, {translateY: nudge.y}],
   });
   const across = right ? 'flex-row-reverse' : 'flex-row';
   const down = bottom ? 'flex-col-reverse' : 'flex-col';
   return (
     <>
-      <View className={classes(upright ? down : across)} style={fromCorner(0)}>
+      <View className={upright ? down : across} style={fromCorner(0)}>
         <Tappable
           testID="hud-corner"
           label={t(tapExits ? 'menu.cornerTap' : 'menu.corner')}

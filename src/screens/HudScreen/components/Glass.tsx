@@ -73,18 +73,12 @@ export function Glass({
           )}
         </View>
       </GestureDetector>
-      <View
-        className="absolute inset-0"
-        style={{
-          pointerEvents: 'box-none',
-          transform: [{translateX: nudge.x}, {translateY: nudge.y}],
-        }}>
-        <CornerButtons
-          corner={freeCorner(projection)}
-          tapExits={tapExits}
-          onOptions={offersOptions ? onOptions : undefined}
-        />
-      </View>
+      <CornerButtons
+        corner={freeCorner(projection)}
+        nudge={nudge}
+        tapExits={tapExits}
+        onOptions={offersOptions ? onOptions : undefined}
+      />
     </View>
   );
 }

@@ -1,0 +1,90 @@
+import {SIDEWAYS} from './support/Phone';
+import {hold} from './support/glass';
+import {expect, test} from './support/test';
+
+const PARKED = {lat: 53.31, lon: -7.71, speedMs: 0};
+
+test.use({viewport: SIDEWAYS});
+
+test('laying the phone flat opens the HUD, and again only after a lift', async ({
+  page,
+  phone,
+}) => {
+  const speed = page.getByTestId('hud-speed');
+  await phone.moveTo(PARKED);
+  await phone.open('/', {clock: true});
+  await expect(page.getByRole('button', {name: 'Free drive'})).toBeVisible();
+  await hold(phone, 15, 2.6);
+  await expect(speed).toBeHidden();
+  await hold(phone, 3, 3);
+  await expect(speed).toBeVisible();
+
+  await page.getByTestId('hud-corner').hover();
+  await page.mouse.down();
+  await expect(page.getByTestId('hud-hold-progress')).toBeAttached();
+  await phone.wait(2.2);
+  await page.mouse.up();
+  await expect(speed).toBeHidden();
+  await hold(phone, 3, 3);
+  await expect(speed).toBeHidden();
+
+  await hold(phone, 60, 1);
+  await hold(phone, 3, 3.4);
+  await expect(speed).toBeVisible();
+});
+
+test('the corner ignores a stray touch, and exits at a tap once the phone is lifted', async ({
+  page,
+  phone,
+}) => {
+  const speed = page.getByTestId('hud-speed');
+  await phone.moveTo(PARKED);
+  await phone.open('/hud', {clock: true});
+  await expect(speed).toBeVisible();
+  await phone.expectAccessible();
+  await hold(phone, 0, 2.4);
+  await expect(page.getByRole('button', {name: 'HUD options'})).toBeHidden();
+
+  await page.mouse.click(400, 200);
+  await page.getByTestId('hud-corner').click();
+  await expect(page.getByText('Hold to leave')).toBeVisible();
+  await phone.wait(3);
+  await expect(page.getByText('Hold to leave')).toBeHidden();
+  await expect(page.getByText('HUD options')).toBeHidden();
+  await expect(speed).toBeVisible();
+
+  await hold(phone, 60, 1);
+  await page.getByTestId('hud-corner').click();
+  await expect(speed).toBeHidden();
+  await expect(page.getByRole('button', {name: 'Free drive'})).toBeVisible();
+});
+
+test('a long press opens the palette, whose colours apply at once and last', async ({
+  page,
+  phone,
+}) => {
+  const digits = page.getByTestId('led-digits');
+  await phone.moveTo(PARKED);
+  await phone.open('/hud');
+  await expect(digits).toHaveAttribute('fill', '#3dffb0');
+  await page.mouse.click(400, 200, {delay: 1200});
+  const swatches = page
+    .getByRole('radiogroup', {name: 'Colour'})
+    .getByRole('radio');
+  await expect(swatches).toHaveCount(14 + 1);
+  await page.getByRole('radio', {name: 'Amber'}).click();
+  await expect(digits).toHaveAttribute('fill', '#ffb81f');
+  await phone.expectAccessible();
+
+  // Pure blue hardly reflects, so it reaches the glass lighter.
+  await page.getByRole('radio', {name: 'Custom colour'}).click();
+  const picker = page.getByTestId('hud-color-picker');
+  const {width} = await picker.boundingBox();
+  await picker.click({position: {x: width * 0.65, y: 6}, delay: 100});
+  await expect(digits).toHaveAttribute('fill', /^#[5-8].[5-8].ff$/);
+  const picked = await digits.getAttribute('fill');
+
+  await page.goto('/');
+  await phone.tap('Free drive');
+  await expect(digits).toHaveAttribute('fill', picked);
+});
