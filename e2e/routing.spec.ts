@@ -23,7 +23,7 @@ test('acceptance 3: Start opens the paywall, and a test purchase begins navigati
     .getByRole('radio');
   await expect(routes).toHaveCount(3);
   await expect(routes.first()).toHaveAccessibleName(
-    /3\.0 km · via Harbour Bridge, Toll/,
+    /3\.0\skm · via Harbour Bridge, Toll/,
   );
   await phone.expectAccessible();
 

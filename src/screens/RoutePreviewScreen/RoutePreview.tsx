@@ -24,6 +24,7 @@ import {type RouteStatus, useRoutes} from './useRoutes';
 /** The map takes the height that the header, three routes and Start leave. */
 const AROUND_MAP_PX = 510;
 const MAP_HEIGHT_PX = [180, 420] as const;
+const STAR_BESIDE_TOGGLES_FROM_PX = 360;
 
 /** Otherwise guidance can begin, and finds its route once it has a fix and a connection. */
 const isPointless = (status: RouteStatus): boolean =>
@@ -35,7 +36,7 @@ export function RoutePreview({
   autoStart = false,
 }: ScreenParams['RoutePreview']): ReactElement {
   const {t} = useTranslation(['route', 'common']);
-  const {height} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
   const {isPro} = usePro();
   const startDrive = useStartDrive();
   const {from, routes, status, retry} = useRoutes(destination);
@@ -50,6 +51,8 @@ export function RoutePreview({
     routes.length > 0,
     start,
   );
+  const isNarrow = width < STAR_BESIDE_TOGGLES_FROM_PX;
+  const star = <SavePlaceButton destination={destination} onOpen={cancel} />;
 
   return (
     <View
@@ -60,6 +63,7 @@ export function RoutePreview({
       }}>
       <Page
         title={destination.label}
+        header={isNarrow && star}
         footer={
           <>
             {secondsLeft !== null && (
@@ -100,7 +104,7 @@ export function RoutePreview({
         )}
         <View className="flex-row items-start gap-1 py-3 pl-5 pr-3">
           <AvoidToggles onChange={() => choose(0)} />
-          <SavePlaceButton destination={destination} onOpen={cancel} />
+          {!isNarrow && star}
         </View>
         {route && <RouteCaveats route={route} destination={destination} />}
         {routes.length > 0 && (
