@@ -59,6 +59,8 @@ export interface Route {
   id: string;
   distanceM: number;
   durationS: number;
+  /** Seconds from the start to evenly spaced points, both ends included. Without it the pace is even. */
+  timelineS?: number[];
   polyline: LatLon[];
   steps: Step[];
   hasTolls: boolean;

@@ -11,6 +11,7 @@ import type {Alert, Phrase} from './Prompt';
 import {SpeechQueue} from './SpeechQueue';
 import {StepReviser} from './StepReviser';
 import {TurnPrompter} from './TurnPrompter';
+import type {Match} from './placeAhead';
 
 /** A driver who keeps ignoring the route is told of reroutes no oftener than this. */
 const SAY_REROUTING_EVERY_S = 45;
@@ -104,9 +105,14 @@ export class Guidance {
     this.speech.add(alert);
   }
 
-  update(car: CarState | null, at: number): GuidanceEffect[] {
+  /** With the matcher's `match`, a reroute starts along the car's road and not straight ahead. */
+  update(
+    car: CarState | null,
+    at: number,
+    match: Match | null = null,
+  ): GuidanceEffect[] {
     const {journey, speech} = this;
-    const ask = journey && car ? this.steer(journey, car) : null;
+    const ask = journey && car ? this.steer(journey, car, match) : null;
     speech.advance(at);
     const quietS =
       car && journey?.onCourse && journey.next && journey.progress
@@ -121,9 +127,13 @@ export class Guidance {
     return ask ? [...speech.takeEffects(), ask] : speech.takeEffects();
   }
 
-  private steer(journey: Journey, car: CarState): RouteAsk | null {
+  private steer(
+    journey: Journey,
+    car: CarState,
+    match: Match | null,
+  ): RouteAsk | null {
     const {state, itinerary} = journey;
-    const request = journey.update(car);
+    const request = journey.update(car, match);
     if (journey.itinerary !== itinerary) {
       this.turns.reset();
     }
@@ -140,9 +150,9 @@ export class Guidance {
       request && {
         type: 'askRoute',
         requestId: request.id,
-        from: request.from,
+        from: request.start.position,
         to: journey.pin,
-        headingDeg: car.moving ? car.headingDeg : null,
+        headingDeg: request.start.headingDeg,
         avoidTolls,
         avoidHighways,
         reroute: itinerary !== null,

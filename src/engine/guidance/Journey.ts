@@ -1,6 +1,7 @@
 import {type Wgs84, positionOf, wgs84} from '@/engine/geo/coordinate';
 import {distanceM} from '@/engine/geo/measure';
 import type {CarState} from '@/engine/matching/CarState';
+import {secondsLeft} from '@/engine/steps/timeline';
 import type {Destination} from '@/models/Place';
 import type {Route} from '@/models/Route';
 
@@ -10,6 +11,7 @@ import {OFF_ROUTE_M, Progress} from './Progress';
 import {type OpenRequest, RouteRequests} from './RouteRequests';
 import type {StepReviser} from './StepReviser';
 import {parkedAtPin, reachedEnd} from './arrival';
+import type {Match} from './placeAhead';
 
 export const OFF_ROUTE_S = 5;
 /** Driving against the route counts once it has also covered this. */
@@ -87,9 +89,7 @@ export class Journey {
         route && progress && guiding
           ? {
               distanceM: progress.remainingM,
-              durationS:
-                (route.durationS * progress.remainingM) /
-                Math.max(1, route.distanceM),
+              durationS: secondsLeft(route, progress.alongM),
             }
           : null,
     };
@@ -103,7 +103,7 @@ export class Journey {
   }
 
   /** Returns a request for a route when one is needed. */
-  update(car: CarState): OpenRequest | null {
+  update(car: CarState, match: Match | null): OpenRequest | null {
     if (this.state === 'arrived') {
       return null;
     }
@@ -119,7 +119,7 @@ export class Journey {
       return null;
     }
     if (!progress || !itinerary) {
-      return car.trusted ? this.requests.ask(car) : null;
+      return car.trusted ? this.requests.ask(car, match) : null;
     }
     this.reviser.update(itinerary, progress.alongM, car.at);
     if (progress.onRoute) {
@@ -132,7 +132,7 @@ export class Journey {
       (this.state === 'joining' && !progress.against
         ? this.cannotJoin(car, progress)
         : this.hasStrayed(car, progress, elapsedS));
-    const request = lost && car.trusted ? this.requests.ask(car) : null;
+    const request = lost && car.trusted ? this.requests.ask(car, match) : null;
     if (request) {
       this.state = 'rerouting';
     }
@@ -162,10 +162,11 @@ export class Journey {
       return;
     }
     const asked = request.car.position;
-    const aheadM = distanceM(asked, request.from);
+    const aheadM = distanceM(asked, request.start.position);
     const continues =
       aheadM > 0 &&
-      distanceM(wgs84(...route.polyline[0]), request.from) <= LEAD_IN_FIT_M;
+      distanceM(wgs84(...route.polyline[0]), request.start.position) <=
+        LEAD_IN_FIT_M;
     const drivenM = car.odometerM - request.car.odometerM;
     const progress = new Progress(
       route.polyline,

@@ -1,6 +1,7 @@
-import type {Wgs84} from '@/engine/geo/coordinate';
-import {distanceM, travel} from '@/engine/geo/measure';
+import {distanceM} from '@/engine/geo/measure';
 import type {CarState} from '@/engine/matching/CarState';
+
+import {type Match, type Start, placeAhead} from './placeAhead';
 
 /** A new route starts this far ahead, plus the time the last reply took. */
 export const REROUTE_AHEAD_S = 3;
@@ -18,7 +19,7 @@ export interface OpenRequest {
   at: number;
   /** Where the car was, and where the route is to start. */
   car: CarState;
-  from: Wgs84;
+  start: Start;
 }
 
 /** Paces requests for a route, so that none loops. */
@@ -38,7 +39,7 @@ export class RouteRequests {
   }
 
   /** Opens a request, unless one is open or it is too soon for another. */
-  ask(car: CarState): OpenRequest | null {
+  ask(car: CarState, match: Match | null): OpenRequest | null {
     if (this.open && car.at - this.open.at > REPLY_TIMEOUT_S * 1000) {
       this.fail(this.open.id, car.at);
     }
@@ -53,11 +54,8 @@ export class RouteRequests {
       (car.speedMs ?? 0) * (REROUTE_AHEAD_S + this.replyS),
       MAX_AHEAD_M,
     );
-    const from =
-      car.moving && car.headingDeg !== null
-        ? travel(car.position, car.headingDeg, aheadM)
-        : car.position;
-    this.open = this.last = {id: this.nextId(), at: car.at, car, from};
+    const start = placeAhead(car, match, aheadM);
+    this.open = this.last = {id: this.nextId(), at: car.at, car, start};
     return this.open;
   }
 

@@ -17,6 +17,7 @@ const NAME_KEPT_S = 45;
 const LONG_STRETCH_M = 2500;
 /** Stands in for the last prompt's length while that is still far off. */
 const TYPICAL_SENTENCE_S = 4;
+const SHORTEST_SENTENCE_S = 3;
 
 const Stage = {none: 0, far: 1, early: 2, near: 3, now: 4} as const;
 
@@ -27,6 +28,7 @@ interface Told {
   /** When, and how far before the turn, its last prompt began. */
   at: number;
   toTurnM: number;
+  last?: {form: string; seconds: number};
 }
 
 /** The car's approach to the next turn at one instant. */
@@ -102,7 +104,7 @@ export class TurnPrompter {
     const sentenceS =
       toTurnM > nearM(speedMs)
         ? TYPICAL_SENTENCE_S
-        : this.speech.secondsFor({...this.lastPrompt(approach), then: null});
+        : this.lastPromptS(approach);
     const spareM = toTurnM - nowM(speedMs, arriving ? 0 : sentenceS);
     if (spareM <= 0) {
       return arriving
@@ -114,6 +116,17 @@ export class TurnPrompter {
     return this.speech.free && !urgentOnly && !isMerge(next.step)
       ? this.sayInAdvance(approach, quietS)
       : quietS;
+  }
+
+  /** Wording a prompt is the dearest part of a fix, so its length is kept. */
+  private lastPromptS(approach: Approach): number {
+    const prompt = {...this.lastPrompt(approach), then: null};
+    const {told} = approach;
+    const form = `${prompt.brief} ${prompt.distanceM === null}`;
+    if (told.last?.form !== form) {
+      told.last = {form, seconds: this.speech.secondsFor(prompt)};
+    }
+    return told.last.seconds;
   }
 
   private lastPrompt(approach: Approach, sentenceS = 0): TurnPrompt {
@@ -149,7 +162,7 @@ export class TurnPrompter {
         toTurnM <= told.toTurnM * REPEAT_SHARE &&
         (stage === Stage.near ||
           (!nearSoon && next.step.maneuver !== 'arrive')));
-    if (!due) {
+    if (!due || quietS < SHORTEST_SENTENCE_S) {
       return quietS;
     }
     const plain = plainPrompt(approach);
@@ -199,7 +212,7 @@ export class TurnPrompter {
       told.step.atM > alongM &&
       step.atM - alongM > LONG_STRETCH_M;
     this.told = same
-      ? {...told, step}
+      ? {...told, step, last: undefined}
       : {
           step,
           stage: stillFar ? Stage.far : Stage.none,

@@ -35,6 +35,11 @@ interface Trail {
   before: Trail | null;
 }
 
+/** A dearer trail must get further than a side road's mouth would take it. */
+const outreaches = (trail: Trail, cheaper: Trail): boolean =>
+  trail.atM - cheaper.atM >
+  Math.min(TOLERANCE_M, (trail.cost - cheaper.cost) / TOLERANCE_M);
+
 class Fitter {
   constructor(
     private readonly graph: RoadGraph,
@@ -117,12 +122,7 @@ class Fitter {
         furthest = trail;
         break;
       }
-      // Dearer trails come later, and must gain more than a side road's mouth does.
-      if (
-        !furthest ||
-        atM > furthest.atM + (cost - furthest.cost) / TOLERANCE_M ||
-        atM > furthest.atM + TOLERANCE_M
-      ) {
+      if (!furthest || outreaches(trail, furthest)) {
         furthest = trail;
       }
       const earlier = visits.get(arc) ?? [];

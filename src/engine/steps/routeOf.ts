@@ -11,6 +11,7 @@ import {type Draft, linkSteps, stepOf} from './draft';
 import {favourNextTurn} from './lanes';
 import {layLine} from './layLine';
 import {isKnownByNumber} from './names';
+import {timelineOf} from './timeline';
 import {turnsOfShape} from './turnsOfShape';
 import {turnsOnRoads} from './turnsOnRoads';
 
@@ -120,6 +121,10 @@ function* routeOn(
     id: `${Math.round(line.lengthM * 10)}@${lat.toFixed(5)},${lon.toFixed(5)}`,
     distanceM: line.lengthM,
     durationS,
+    timelineS:
+      graph && line.lengthM > 0 && durationS > 0
+        ? yield* timelineOf(graph, runs, line.lengthM, durationS)
+        : undefined,
     polyline: [...line.points],
     steps: finishSteps([
       stepOf(

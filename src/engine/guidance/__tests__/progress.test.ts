@@ -2,6 +2,7 @@ import {
   addRoundabout,
   graphOf,
   guidedDrive,
+  lineOf,
   polar,
   rightHandMap,
   ring,
@@ -10,6 +11,8 @@ import {
 import {travel} from '@/engine/geo/measure';
 import {finish} from '@/engine/jobs/job';
 import {prepareNeighbourhood} from '@/engine/matching/neighbourhood';
+import {routeAlongLine} from '@/engine/steps/routeOf';
+import {secondsLeft} from '@/engine/steps/timeline';
 
 function crossroads() {
   const map = rightHandMap();
@@ -227,6 +230,38 @@ describe('report 20', () => {
     expect(texts.filter(text => text === 'You have arrived')).toHaveLength(1);
     expect(asks).toEqual([]);
   });
+});
+
+test('the time left follows the speed of the roads that are left', () => {
+  const map = rightHandMap();
+  map.road(
+    [
+      [0, 0],
+      [0, 20000],
+    ],
+    {highway: 'motorway'},
+  );
+  map.road([
+    [0, 20000],
+    [0, 25000],
+  ]);
+  const route = finish(
+    routeAlongLine(
+      lineOf(map, [
+        [0, 0],
+        [0, 25000],
+      ]),
+      graphOf(map),
+      1400,
+    ),
+  );
+  expect(secondsLeft(route, 0)).toBe(1400);
+  expect(secondsLeft(route, 20000)).toBeGreaterThan(600);
+  expect(secondsLeft(route, 25000)).toBeCloseTo(0);
+  expect(secondsLeft({...route, timelineS: undefined}, 20000)).toBeCloseTo(
+    280,
+    0,
+  );
 });
 
 test('a roundabout stays on the glass until its exit', async () => {
