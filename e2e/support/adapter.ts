@@ -11,5 +11,7 @@ export async function installAdapter(page: Page) {
   });
   await page.addInitScript(outputFiles[0].text);
   return (fields: object) =>
-    page.evaluate(change => void Object.assign(window.adapter, change), fields);
+    page.evaluate(change => {
+      Object.assign(window.adapter, change);
+    }, fields);
 }

@@ -71,8 +71,14 @@ export const fieldOf = (text: string, name: string): string =>
 export const lastOf = (stops: string[]): string =>
   stops[stops.length - 1] ?? '';
 
+/** The middle of a map that shows a whole country is no destination. */
+const MIN_ZOOM = 8;
+
+export const ifZoomedIn = (centre: LatLon | null, zoom = ''): LatLon | null =>
+  Number(zoom || MIN_ZOOM) < MIN_ZOOM ? null : centre;
+
 /** The `#z/LAT/LON` or `#map=z/LAT/LON` of a web map. */
 export function fragmentViewport({fragment}: Link): LatLon | null {
-  const [, lat, lon] = fragment.split(/[/&]/);
-  return pinOf(lat, lon);
+  const [zoom, lat, lon] = fragment.replace('map=', '').split(/[/&]/);
+  return ifZoomedIn(pinOf(lat, lon), zoom);
 }

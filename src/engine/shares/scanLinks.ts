@@ -52,6 +52,15 @@ function withoutTextAfter(found: string): string {
   return url.slice(0, end);
 }
 
+/** Apps leave the spaces in a `geo:` link's label or address unescaped. */
+function geoWithSpaces(link: string, text: string): string | undefined {
+  const [line] = text.split(/\n|\shttps?:/, 1);
+  if (/^geo:[^(]*\d\(/i.test(link)) {
+    return line.slice(0, line.lastIndexOf(')') + 1) || line;
+  }
+  return /^geo:.*[?&]q=(?![-\d.]+(,|%2C)[-\d])/i.test(link) ? line : undefined;
+}
+
 const MAX_LINKS = 8;
 
 /** The links in a message, and the stretches of text before, between and after them. */
@@ -67,10 +76,9 @@ export function scanLinks(text: string): {urls: string[]; prose: string[]} {
     const [whole, lead, scheme] = found;
     const start = found.index + lead.length;
     const prefix = scheme ? '' : 'https://';
-    // Apps leave the spaces in a `geo:` link's label or address unescaped.
-    const raw = /^geo:\S*[(=]/i.test(whole.slice(lead.length))
-      ? rest.slice(start).split(/\n|\shttps?:/)[0]
-      : withoutTextAfter(prefix + whole.slice(lead.length));
+    const link = prefix + whole.slice(lead.length);
+    const raw =
+      geoWithSpaces(link, rest.slice(start)) ?? withoutTextAfter(link);
     const url = withoutClosingPunctuation(raw.trim());
     urls.push(url);
     prose[prose.length - 1] += rest.slice(0, start);

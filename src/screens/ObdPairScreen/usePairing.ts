@@ -43,7 +43,8 @@ export function usePairing(
     }
   }, [candidate, status, profile, save]);
 
-  const change = (fields: Partial<CarProfile>): void =>
-    void save({...profile, ...fields});
+  const change = (fields: Partial<CarProfile>): void => {
+    save({...profile, ...fields});
+  };
   return {profile, candidate, status, rpm, choose, change};
 }

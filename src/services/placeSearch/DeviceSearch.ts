@@ -39,11 +39,6 @@ interface Outlook extends Surroundings {
   areas: Promise<string[]>;
 }
 
-const importedKeys = async (
-  roadData: RoadData & {importedKeys?(layer: string): Promise<string[]>},
-  layer: string,
-): Promise<string[]> => roadData.importedKeys?.(layer) ?? [];
-
 const isGood = ({best}: Findings): boolean =>
   best === 'exact' || best === 'fair';
 
@@ -155,8 +150,8 @@ export class DeviceSearch implements PlaceSearch {
     }
     await downloadTown();
     for (let at = 0; at < overflow.length && isOpen() && !isGood(findings);) {
-      const passing = new IndexShelf();
-      await this.readPlaces(passing, overflow.slice(at, (at += KEYS_PER_READ)));
+      const passing = new IndexShelf(this.roadData);
+      await passing.fill('places', overflow.slice(at, (at += KEYS_PER_READ)));
       const all = [...shelf.indexes, ...passing.indexes];
       const further = await runJob(findPlaces(all, text, near, reader));
       findings = further.results.length ? further : findings;
@@ -181,24 +176,16 @@ export class DeviceSearch implements PlaceSearch {
     return findings.results;
   }
 
-  private download(
+  private async download(
     shelf: IndexShelf,
     {layer, keys, need}: Ring,
   ): Promise<ServiceFailure | null> {
-    return shelf.fill(layer, keys, async wanted => {
-      this.downloads++;
-      try {
-        return await this.roadData.load(layer, wanted, need);
-      } finally {
-        this.downloads--;
-      }
-    });
-  }
-
-  private readPlaces(shelf: IndexShelf, keys: string[]): Promise<unknown> {
-    return shelf.fill('places', keys, wanted =>
-      this.roadData.stored('places', wanted),
-    );
+    this.downloads++;
+    try {
+      return await shelf.fill(layer, keys, need);
+    } finally {
+      this.downloads--;
+    }
   }
 
   private outlookFrom(near: Wgs84): Outlook {
@@ -211,14 +198,12 @@ export class DeviceSearch implements PlaceSearch {
     }
     const shelf =
       !last || this.sourcesChanged || isOverfull
-        ? new IndexShelf(isOverfull ? undefined : last?.shelf)
+        ? new IndexShelf(this.roadData, isOverfull ? undefined : last?.shelf)
         : last.shelf;
     this.sourcesChanged = false;
     const surroundings = surroundingsOf(near);
     const nearby = Promise.all(
-      surroundings.stored.map(({layer, keys}) =>
-        shelf.fill(layer, keys, wanted => this.roadData.stored(layer, wanted)),
-      ),
+      surroundings.stored.map(({layer, keys}) => shelf.fill(layer, keys)),
     );
     const areas = nearby.then(() => this.indexAreas(shelf, near));
     return (this.outlook = {...surroundings, key, shelf, nearby, areas});
@@ -226,10 +211,8 @@ export class DeviceSearch implements PlaceSearch {
 
   private async indexAreas(shelf: IndexShelf, near: Wgs84): Promise<string[]> {
     const {roadData} = this;
-    await shelf.fill('towns', await importedKeys(roadData, 'towns'), wanted =>
-      roadData.stored('towns', wanted),
-    );
-    const unread = (await importedKeys(roadData, 'places')).filter(
+    await shelf.fill('towns', await roadData.importedKeys('towns'));
+    const unread = (await roadData.importedKeys('places')).filter(
       key => !shelf.covers('places', key),
     );
     const keys = nearestFirst('places', unread, near);
@@ -238,7 +221,7 @@ export class DeviceSearch implements PlaceSearch {
       shelf.places < this.maxKeptPlaces &&
       shelf === this.outlook?.shelf
     ) {
-      await this.readPlaces(shelf, keys.splice(0, KEYS_PER_READ));
+      await shelf.fill('places', keys.splice(0, KEYS_PER_READ));
     }
     return keys;
   }

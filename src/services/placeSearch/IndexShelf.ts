@@ -1,12 +1,11 @@
 import type {Job} from '@/engine/jobs/job';
 import type {PlaceCell} from '@/engine/roads/cell';
 import {type CellIndex, indexCell} from '@/engine/search/indexCell';
+import type {ServiceFailure} from '@/services/ServiceError';
 import {runJob} from '@/services/jobs/runJob';
-import type {Loaded} from '@/services/roadData/RoadData';
+import type {Need, RoadData} from '@/services/roadData/RoadData';
 
 export type PlaceLayer = PlaceCell['layer'];
-
-type Read = (keys: string[]) => Promise<Loaded<PlaceLayer>>;
 
 const idOf = ({layer, key, sourceId, datum, fetchedAt}: PlaceCell): string =>
   `${layer} ${key} ${sourceId} ${datum} ${fetchedAt}`;
@@ -17,34 +16,42 @@ export class IndexShelf {
   indexes: CellIndex[] = [];
   places = 0;
   private readonly byId = new Map<string, CellIndex>();
+  /** Each way of reading has its own record, since a download also completes an imported area's edge. */
   private readonly covered = {
-    places: new Set<string>(),
-    towns: new Set<string>(),
+    stored: new Set<string>(),
+    load: new Set<string>(),
   };
   private building: Promise<void> = Promise.resolve();
   /** An older shelf's indexes, which serve again if their cells are still stored. */
   private readonly spare?: Map<string, CellIndex>;
 
-  constructor(older?: IndexShelf) {
+  constructor(
+    private readonly roadData: RoadData,
+    older?: IndexShelf,
+  ) {
     this.spare = older?.byId;
   }
 
   /** Whether a source has answered for the key, if only that nothing is there. */
   covers(layer: PlaceLayer, key: string): boolean {
-    return this.covered[layer].has(key);
+    const name = `${layer} ${key}`;
+    return this.covered.stored.has(name) || this.covered.load.has(name);
   }
 
-  /** Reads and indexes those of the keys that are not covered yet. */
+  /** Indexes the keys that were not read before. With a `need`, it downloads what is not stored. */
   async fill(
     layer: PlaceLayer,
     keys: string[],
-    read: Read,
-  ): Promise<Loaded<PlaceLayer>['failure']> {
-    const wanted = keys.filter(key => !this.covers(layer, key));
+    need?: Need,
+  ): Promise<ServiceFailure | null> {
+    const covered = this.covered[need ? 'load' : 'stored'];
+    const wanted = keys.filter(key => !covered.has(`${layer} ${key}`));
     if (!wanted.length) {
       return null;
     }
-    const {cells, missing, failure} = await read(wanted);
+    const {cells, missing, failure} = await (need
+      ? this.roadData.load(layer, wanted, need)
+      : this.roadData.stored(layer, wanted));
     if (cells.length) {
       // One at a time, so that no cell is indexed twice.
       const add = (): Promise<void> => runJob(this.add(cells));
@@ -52,9 +59,9 @@ export class IndexShelf {
     }
     const absent = new Set(missing);
     for (const key of wanted.filter(each => !absent.has(each))) {
-      this.covered[layer].add(key);
+      covered.add(`${layer} ${key}`);
     }
-    return missing.length ? failure : null;
+    return failure;
   }
 
   private *add(cells: PlaceCell[]): Job<void> {

@@ -19,7 +19,7 @@ export function createPlaceSearch(services: Services): PlaceSearch {
   };
   const onDevice: PlaceSearch = {
     search: (query, near) => inUse().search(query, near),
-    prepare: near => void inUse().prepare(near),
+    prepare: near => inUse().prepare(near),
     onMorePlaces: listener => device.onMorePlaces(listener),
   };
   return platformMaps

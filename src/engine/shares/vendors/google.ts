@@ -1,6 +1,7 @@
 import {
   type Reading,
   type Vendor,
+  ifZoomedIn,
   lastOf,
   latLon,
   pinOf,
@@ -44,12 +45,13 @@ function readPath(link: Link): Reading {
     return {...stop, pin: stop.pin ?? pinOfLastStop(data)};
   }
   const [, lat, lon] = lastMatch(data, /!3d([^!]+)!4d([^!]+)/g);
+  const [, view = ''] = /\/@([^/]*)/.exec(decode(link.path)) ?? [];
   const place = /^(place|search)$/.test(verb) ? pinOrName(stops[0]) : {};
   return {
     ...place,
     pin: pinOf(lat, lon) ?? place.pin,
     needsNetwork: /!1s0x/.test(data),
-    viewport: latLon(/\/@([^/]*)/.exec(decode(link.path))?.[1]),
+    viewport: ifZoomedIn(latLon(view), /,([\d.]+)z/.exec(view)?.[1]),
   };
 }
 

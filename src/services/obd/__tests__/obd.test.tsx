@@ -53,7 +53,10 @@ function bleFor(adapter) {
         },
       ];
       return {
-        onDisconnected: listener => ((on.close = listener), subscription),
+        onDisconnected: listener => {
+          on.close = listener;
+          return subscription;
+        },
         cancelConnection: async () => adapter.disconnect(),
         discoverAllServicesAndCharacteristics: async () => {},
         services: async () => [
