@@ -39,6 +39,7 @@ export default defineConfig({
       args: ['--disable-quic', '--enable-unsafe-swiftshader'],
     },
   },
+  projects: [{name: 'app'}, {name: 'screenshots', testMatch: 'screenshots.ts'}],
   webServer: {
     command: `npm run -s hud -- demo --port ${port}`,
     url: baseURL,

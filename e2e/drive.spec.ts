@@ -1,8 +1,8 @@
 import {DEFAULT_PROFILE} from '@/models/CarProfile';
 
 import {SIDEWAYS} from './support/Phone';
-import {northbound, test} from './support/highStreet';
-import {expect} from './support/test';
+import {highStreet, northbound} from './support/highStreet';
+import {expect, test} from './support/test';
 
 test.use({viewport: SIDEWAYS});
 
@@ -39,7 +39,7 @@ test('acceptance 4: 60 in a 50 gives a warning and one beep within 3 s', async (
   phone,
   serve,
 }) => {
-  const {roadServerUrl} = await serve();
+  const {url: roadServerUrl} = await serve(highStreet);
   await phone.moveTo(northbound(50, 1)[0]);
   await phone.open('/hud', {pro: true, clock: true, settings: {roadServerUrl}});
   await phone.driveUntil(northbound(50, 60), page.getByTestId('hud-limit'));
@@ -151,7 +151,7 @@ test('when the road server fails, speed and compass carry on under a banner', as
   phone,
   serve,
 }) => {
-  const {standIn, roadServerUrl} = await serve();
+  const {standIn, url: roadServerUrl} = await serve(highStreet);
   standIn.intercept = () => ({status: 504, text: '<html>busy</html>'});
   phone.expectedErrors.push(/504/);
   await phone.moveTo(northbound(45, 1)[0]);

@@ -1,9 +1,8 @@
 import {simulateDrive} from '../tools/drives/simulate';
 import {MapBuilder} from '../tools/maps/MapBuilder';
 import {SIDEWAYS} from './support/Phone';
-import {test} from './support/highStreet';
 import {importMap} from './support/importMap';
-import {expect} from './support/test';
+import {expect, test} from './support/test';
 
 const town = new MapBuilder();
 town.road(
@@ -112,7 +111,7 @@ test('a link leads through downloaded roads to arrival', async ({
   phone,
   serve,
 }) => {
-  const {roadServerUrl} = await serve(town);
+  const {url: roadServerUrl} = await serve(town);
   await phone.moveTo(fixes[0]);
   await phone.open(link, {pro: true, clock: true, settings: {roadServerUrl}});
   await expectGuidance(page, phone);

@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 
-import {northbound, test} from './support/highStreet';
-import {expect} from './support/test';
+import {northbound} from './support/highStreet';
+import {expect, test} from './support/test';
 
 function storedTrips(...changes) {
   return Object.fromEntries(

@@ -1,4 +1,5 @@
 import {test as base, expect} from '@playwright/test';
+import {OverpassStandIn} from '@testing/overpassStandIn';
 
 import {Phone} from './Phone';
 
@@ -6,7 +7,17 @@ const LOOPBACK =
   /^(blob:|data:|(https?|wss?):\/\/(127\.0\.0\.1|localhost)[:/])/;
 
 /** Every test fails on a console error or a request beyond loopback. */
-export const test = base.extend<{phone: Phone}>({
+export const test = base.extend({
+  /** Serves a built map as the road data server, until the test ends. */
+  serve: async ({phone: _}, use) => {
+    const servers = [];
+    await use(async map => {
+      const standIn = new OverpassStandIn(map);
+      servers.push({standIn, ...(await standIn.listen())});
+      return servers.at(-1);
+    });
+    await Promise.all(servers.map(server => server.close()));
+  },
   phone: [
     async ({page, context}, use) => {
       const phone = new Phone(page);
