@@ -38,7 +38,7 @@ export interface Step {
   lanes: Lane[] | null;
   /** From the route's start to this manoeuvre. */
   atM: number;
-  /** To where it ends: further on for a roundabout or a U-turn across a median. */
+  /** To where it ends: further on for a roundabout, a ferry or a U-turn across a median. */
   endM: number;
   /** To the last side road before it that could be taken for it. */
   decoyAtM?: number;

@@ -93,7 +93,7 @@ export class Guidance {
   }
 
   setInCall(inCall: boolean): void {
-    if (inCall !== this.inCall) {
+    if (inCall || this.inCall) {
       this.inCall = inCall;
       this.turns.repeat();
       this.speech.setInCall(inCall);

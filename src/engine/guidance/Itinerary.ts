@@ -60,7 +60,8 @@ export class Itinerary {
       return null;
     }
     const following = steps[this.index + 1];
-    const inside = step.maneuver === 'roundabout' && alongM > step.atM;
+    const inside =
+      /^(roundabout|ferry)/.test(step.maneuver) && alongM > step.atM;
     const distanceM = Math.max(0, (inside ? step.endM : step.atM) - alongM);
     const lanesM = /^(exit|keep)/.test(step.maneuver) ? FAST_LANES_M : LANES_M;
     return {

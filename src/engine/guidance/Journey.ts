@@ -127,6 +127,9 @@ export class Journey {
       this.next = itinerary.update(progress, car);
       return null;
     }
+    if (this.isAfloat(progress, match)) {
+      return null;
+    }
     const lost =
       this.state === 'rerouting' ||
       (this.state === 'joining' && !progress.against
@@ -198,6 +201,18 @@ export class Journey {
     }
     this.state = 'navigating';
     this.strayed = null;
+  }
+
+  /** A ferry keeps to no line. */
+  private isAfloat({alongM}: Progress, match: Match | null): boolean {
+    const step = this.next?.step;
+    if (step?.maneuver !== 'ferry' || alongM < step.atM - OFF_ROUTE_M) {
+      return false;
+    }
+    return (
+      !match?.spot ||
+      match.roads?.graph.roadClass(match.spot.road.arc) === 'ferry'
+    );
   }
 
   private cannotJoin(car: CarState, {offM}: Progress): boolean {

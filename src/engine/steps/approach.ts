@@ -4,7 +4,7 @@ import {type Arm, type Course, junctionAt} from './Junction';
 import {Road} from './Road';
 import type {Draft} from './draft';
 import {lanesFor, mappedLanes} from './lanes';
-import {PLAIN_DEG, SLIGHT_DEG, sideOf, sideOfTurn} from './maneuver';
+import {SLIGHT_DEG, U_TURN_DEG, sideOf, sideOfTurn} from './maneuver';
 
 /** The stretch inside a wide junction carries no arrows; they end at its stop line. */
 const JUNCTION_SPAN_M = 40;
@@ -19,7 +19,7 @@ function offersSameTurn(course: Course, index: number, draft: Draft): boolean {
     open &&
     !minor &&
     sideOfTurn(turnDeg) === side &&
-    Math.abs(turnDeg) < PLAIN_DEG + 15 &&
+    Math.abs(turnDeg) < U_TURN_DEG &&
     (road.link || Math.abs(turnDeg) > SLIGHT_DEG / 2);
   return junctionAt(course, index).arms.some(looksAlike);
 }

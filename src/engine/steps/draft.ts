@@ -1,5 +1,5 @@
 import {type DrivingSide, regionAt} from '@/engine/geo/region';
-import type {Step} from '@/models/Route';
+import type {Side, Step} from '@/models/Route';
 
 import type {RouteLine} from './RouteLine';
 import {opposite, sideOfTurn} from './maneuver';
@@ -13,18 +13,20 @@ export type Draft = Pick<Step, 'maneuver' | 'atM' | 'turnDeg'> &
 export const drivingSideAt = (line: RouteLine, atM: number): DrivingSide =>
   regionAt(line.pointAt(atM))?.drivingSide ?? 'right';
 
-export function uTurn(line: RouteLine, atM: number, turnDeg: number): Draft {
-  // Turning on the spot has no side of its own: it is across the oncoming lane.
-  const side =
+export const uTurnTo = (side: Side, atM: number): Draft => ({
+  maneuver: `uturn-${side}`,
+  atM,
+  turnDeg: side === 'left' ? -180 : 180,
+});
+
+/** Turning on the spot has no side of its own: it is across the oncoming lane. */
+export const uTurn = (line: RouteLine, atM: number, turnDeg: number): Draft =>
+  uTurnTo(
     Math.abs(turnDeg) > 179
       ? opposite(drivingSideAt(line, atM))
-      : sideOfTurn(turnDeg);
-  return {
-    maneuver: `uturn-${side}`,
+      : sideOfTurn(turnDeg),
     atM,
-    turnDeg: side === 'left' ? -180 : 180,
-  };
-}
+  );
 
 function instructionOf({
   maneuver,

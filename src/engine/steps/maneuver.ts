@@ -42,6 +42,7 @@ export const isMerge = ({maneuver}: Pick<Step, 'maneuver'>): boolean =>
 
 /** Whether a second manoeuvre needs preparing for during the first. */
 export const isFollowedClosely = (step: Step, following: Step): boolean =>
+  step.maneuver !== 'ferry' &&
   !isMerge(following) &&
   following.atM - step.endM <=
     (/^(exit|keep|ramp|merge)/.test(step.maneuver) ? FAST_CLOSE_M : CLOSE_M);

@@ -1,18 +1,8 @@
 import type {Tags} from '@/engine/roads/cell';
+import {LANGUAGES} from '@/models/Language';
 import type {Names} from '@/models/Route';
 
-const LANGUAGE_TAGS = [
-  'en',
-  'zh',
-  'zh-Hans',
-  'zh-Hant',
-  'ja',
-  'ko',
-  'de',
-  'fr',
-  'es',
-  'pt',
-];
+const LANGUAGE_TAGS = [...LANGUAGES, 'zh'];
 
 /** A road's or place's name with its translations into the app's languages. */
 export function namesOf(tags: Tags): Names | null {

@@ -9,7 +9,7 @@ import {
   junctionAt,
 } from './Junction';
 import {Road, type Signs} from './Road';
-import {type Draft, drivingSideAt, uTurn} from './draft';
+import {type Draft, drivingSideAt, uTurnTo} from './draft';
 import {
   SLIGHT_DEG,
   U_TURN_DEG,
@@ -81,7 +81,7 @@ function throughSlipLane(
   const end = junctionAt(course, lastIndex);
   const signs = {...target.signs, toward: junction.to.signs.toward};
   if (size >= U_TURN_DEG) {
-    const draft = uTurn(course.line, atM, side === 'left' ? -size : size);
+    const draft = uTurnTo(side, atM);
     return {draft: {...draft, ...signs, endM: end.atM}, lastIndex};
   }
   const turnsAgain =

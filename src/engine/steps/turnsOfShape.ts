@@ -2,7 +2,7 @@ import {bearingBetween, wrapDeg} from '@/engine/geo/measure';
 import type {Job} from '@/engine/jobs/job';
 
 import type {RouteLine} from './RouteLine';
-import {type Draft, drivingSideAt, uTurn} from './draft';
+import {type Draft, drivingSideAt, uTurn, uTurnTo} from './draft';
 import {
   MEDIAN_M,
   SHARP_DEG,
@@ -89,7 +89,7 @@ function joinCorners(line: RouteLine, drafts: Draft[], corner: Draft): void {
   const wholeDeg = Math.abs(turnAt(line, last.atM, corner.atM, CHORD_M));
   if (wholeDeg >= U_TURN_DEG && !last.maneuver.startsWith('uturn')) {
     drafts[drafts.length - 1] = {
-      ...uTurn(line, last.atM, Math.sign(last.turnDeg) * U_TURN_DEG),
+      ...uTurnTo(sideOfTurn(last.turnDeg), last.atM),
       endM: corner.atM,
     };
   } else if (gapM > CHORD_M && !last.maneuver.startsWith('uturn')) {

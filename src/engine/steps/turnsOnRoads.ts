@@ -10,7 +10,7 @@ import {
   junctionAt,
 } from './Junction';
 import {decoyBefore, lanesBefore} from './approach';
-import {type Draft, drivingSideAt, uTurn} from './draft';
+import {type Draft, drivingSideAt, uTurn, uTurnTo} from './draft';
 import {
   MEDIAN_M,
   SLIGHT_DEG,
@@ -26,7 +26,9 @@ import {overMiniRoundabout, throughRoundabout} from './roundabouts';
 
 /** Two turns this close are one movement through one junction. */
 const SAME_JUNCTION_M = 25;
-/** And two opposite ones this close are a kink in crossing it. */
+/** Unless both are sharper than this, as round a small block. */
+const GENTLE_DEG = 60;
+/** Two opposite ones this close are a kink in crossing it. */
 const KINK_M = 14;
 /** A merge needs no word of its own when the next manoeuvre comes this soon after it. */
 const WEAVE_M = 200;
@@ -38,13 +40,25 @@ interface Found {
   lastIndex: number;
 }
 
+function crossing(
+  {graph, run}: Course,
+  {index, atM, turnDeg, to}: Junction,
+): Draft {
+  let last = index + 1;
+  while (
+    last + 1 < run.arcs.length &&
+    graph.roadClass(run.arcs[last + 1]) === 'ferry'
+  ) {
+    last++;
+  }
+  return {maneuver: 'ferry', atM, endM: run.headM[last], turnDeg, ...to.signs};
+}
+
 function pass(course: Course, junction: Junction): Passage {
   const {index, atM, from, to, turnDeg} = junction;
   const here = (draft: Draft | null): Passage => ({draft, lastIndex: index});
   if (to.ferry) {
-    return here(
-      from.ferry ? null : {maneuver: 'ferry', atM, turnDeg, ...to.signs},
-    );
+    return here(from.ferry ? null : crossing(course, junction));
   }
   if (to.ring) {
     return from.ring ? here(null) : throughRoundabout(course, junction);
@@ -96,17 +110,13 @@ function combine(
     return divided || gapM <= KINK_M
       ? {
           ...second.draft,
-          ...uTurn(
-            course.line,
-            atM,
-            side === 'left' ? -U_TURN_DEG : U_TURN_DEG,
-          ),
+          ...uTurnTo(side, atM),
           endM: second.draft.atM,
         }
       : undefined;
   }
   const gentle = [first, second].some(
-    ({draft}) => Math.abs(draft.turnDeg) < SLIGHT_DEG + 15,
+    ({draft}) => Math.abs(draft.turnDeg) < GENTLE_DEG,
   );
   const agree = !side || !secondSide || side === secondSide;
   if (gapM > (agree && gentle ? SAME_JUNCTION_M : KINK_M)) {
@@ -131,7 +141,7 @@ function combine(
 /** A plain turn across the median and into the same road's other carriageway. */
 function asUTurn(course: Course, found: Found): Found {
   const {draft, index} = found;
-  const {run, graph, line} = course;
+  const {run, graph} = course;
   if (!isPlain(draft) || Math.abs(draft.turnDeg) < SLIGHT_DEG) {
     return found;
   }
@@ -146,14 +156,12 @@ function asUTurn(course: Course, found: Found): Found {
     const size = Math.abs(wrapDeg(headingOutOf(course, i) - headingDeg));
     if (size >= U_TURN_DEG && !graph.isDrivable(run.arcs[i + 1] ^ 1)) {
       const {to} = junctionAt(course, i);
-      const wholeDeg =
-        sideOfTurn(draft.turnDeg) === 'left' ? -U_TURN_DEG : U_TURN_DEG;
       if (to.continues(from)) {
         return {
           index,
           lastIndex: i,
           draft: {
-            ...uTurn(line, draft.atM, wholeDeg),
+            ...uTurnTo(sideOfTurn(draft.turnDeg), draft.atM),
             ...to.signs,
             endM: run.headM[i],
           },

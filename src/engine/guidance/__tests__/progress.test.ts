@@ -14,39 +14,8 @@ import {prepareNeighbourhood} from '@/engine/matching/neighbourhood';
 import {routeAlongLine} from '@/engine/steps/routeOf';
 import {secondsLeft} from '@/engine/steps/timeline';
 
-function crossroads() {
-  const map = rightHandMap();
-  map.road(
-    [
-      [0, 0],
-      [0, 500],
-      [0, 900],
-    ],
-    {name: 'North Road'},
-  );
-  map.road(
-    [
-      [400, 500],
-      [0, 500],
-      [-300, 500],
-    ],
-    {name: 'Cross Road'},
-  );
-  map.road(
-    [
-      [-300, 500],
-      [-300, 900],
-    ],
-    {name: 'Last Road'},
-  );
-  return map;
-}
-const LEFT = [
-  [0, 0],
-  [0, 500],
-  [-300, 500],
-  [-300, 900],
-];
+import {MapBuilder} from '../../../../tools/maps/MapBuilder';
+import {LEFT, crossroads} from './crossroads';
 
 test('report 8: in a tunnel the countdown runs on, and its exit is spoken in time', async () => {
   const map = rightHandMap();
@@ -104,17 +73,6 @@ test('report 8: once the estimate runs out, no frozen countdown is shown', async
   expect(seconds.at(-1).state).toBe('arrived');
 });
 
-test('an estimate that runs to the end of a long tunnel is no arrival', async () => {
-  const {seconds} = await guidedDrive(crossroads(), {
-    route: LEFT,
-    gaps: [[100, 1000]],
-    stops: [{atM: 300, seconds: 40}],
-  });
-  expect(seconds.find(({state}) => state === 'arrived').trueM).toBeGreaterThan(
-    1160,
-  );
-});
-
 test('report 17: waiting to turn left, the left turn stays', async () => {
   const {seconds} = await guidedDrive(crossroads(), {
     route: LEFT,
@@ -128,108 +86,6 @@ test('report 17: waiting to turn left, the left turn stays', async () => {
   expect(shown(({trueM}) => trueM > 530 && trueM < 790)).toEqual(
     new Set(['turn-right']),
   );
-});
-
-describe('report 18', () => {
-  test('parking at a pin away from the route’s end is arrival', async () => {
-    const {states} = await guidedDrive(crossroads(), {
-      route: [
-        [0, 0],
-        [0, 500],
-        [100, 500],
-      ],
-      pin: [100, 400],
-      driven: [
-        [0, 0],
-        [0, 390],
-        [90, 390],
-      ],
-      kmh: alongM => (alongM < 380 ? 50 : 15),
-      stops: [{atM: 478, seconds: 15}],
-    });
-    expect(states.at(-1)).toBe('arrived');
-  });
-
-  test('passing over the pin, or queueing above it, is not', async () => {
-    const map = rightHandMap();
-    const route = [
-      [0, 0],
-      [0, 600],
-      [200, 600],
-      [200, 300],
-      [5, 300, 1],
-    ];
-    map.road(route);
-    const {seconds} = await guidedDrive(map, {
-      route,
-      stops: [{atM: 300, seconds: 45}],
-    });
-    expect(
-      seconds.find(({state}) => state === 'arrived').trueM,
-    ).toBeGreaterThan(1260);
-  });
-});
-
-test('report 19: a destination 10 m after the last turn is reached', async () => {
-  const {states} = await guidedDrive(crossroads(), {
-    route: [
-      [0, 0],
-      [0, 500],
-      [10, 500],
-    ],
-    driven: [
-      [0, 0],
-      [0, 500],
-      [200, 500],
-    ],
-  });
-  expect(states).toEqual(['navigating', 'arrived']);
-});
-
-test('report 19: a fix may overshoot the end', async () => {
-  const {states} = await guidedDrive(crossroads(), {
-    route: [
-      [0, 0],
-      [0, 700],
-    ],
-    driven: [
-      [0, 0],
-      [0, 900],
-    ],
-    kmh: 130,
-    edit: fixes => fixes.filter((_, second) => second !== 19 && second !== 20),
-  });
-  expect(states).toEqual(['navigating', 'arrived']);
-});
-
-describe('report 20', () => {
-  test('a distant fix level with the route’s end is no arrival', async () => {
-    const {states} = await guidedDrive(crossroads(), {
-      route: [
-        [0, 400],
-        [0, 460],
-      ],
-      driven: [
-        [400, 500],
-        [100, 500],
-      ],
-      world: {findRoute: async () => null},
-    });
-    expect(states).not.toContain('arrived');
-  });
-
-  test('arrival is said once, and is final', async () => {
-    const {states, texts, asks} = await guidedDrive(crossroads(), {
-      route: [
-        [0, 0],
-        [0, 300],
-      ],
-      driven: LEFT,
-    });
-    expect(states).toEqual(['navigating', 'arrived']);
-    expect(texts.filter(text => text === 'You have arrived')).toHaveLength(1);
-    expect(asks).toEqual([]);
-  });
 });
 
 test('the time left follows the speed of the roads that are left', () => {
@@ -334,4 +190,56 @@ describe('steps derived again as the roads arrive', () => {
       expect(await drive(second)).toEqual(never);
     }
   });
+});
+
+test('crossing from Hong Kong into the mainland causes no reroute', async () => {
+  const border = new MapBuilder({lat: 22.49, lon: 114.07});
+  const road = [
+    [0, 0],
+    [0, 6000],
+  ];
+  border.road(road, {highway: 'primary'});
+  const {states, seconds} = await guidedDrive(border, {route: road, kmh: 100});
+  expect(states).toEqual(['navigating', 'arrived']);
+  expect(
+    Math.max(
+      ...seconds
+        .slice(0, -3)
+        .map(({alongM, trueM}) => Math.abs(alongM - trueM)),
+    ),
+  ).toBeLessThan(15);
+});
+
+test('a ferry that strays from its line causes no reroute', async () => {
+  const map = rightHandMap();
+  map.road([
+    [0, 0],
+    [0, 300],
+  ]);
+  map.road(
+    [
+      [0, 300],
+      [0, 2300],
+    ],
+    {route: 'ferry', motorcar: 'yes'},
+  );
+  map.road([
+    [0, 2300],
+    [0, 2700],
+  ]);
+  const {states} = await guidedDrive(map, {
+    route: [
+      [0, 0],
+      [0, 2700],
+    ],
+    driven: [
+      [0, 0],
+      [0, 300],
+      [400, 1300],
+      [0, 2300],
+      [0, 2700],
+    ],
+    kmh: 25,
+  });
+  expect(states).toEqual(['navigating', 'arrived']);
 });

@@ -2,8 +2,6 @@ import {guidedDrive, rightHandMap, routeOver} from '@testing/guidedDrive';
 
 import {distanceM, travel} from '@/engine/geo/measure';
 
-import {MapBuilder} from '../../../../tools/maps/MapBuilder';
-
 /** Streets every 300 m, to 1800 m east and north of the origin. */
 function grid(map = rightHandMap()) {
   const marks = [0, 300, 600, 900, 1200, 1500, 1800];
@@ -158,7 +156,12 @@ test('report 13: a reply that the car has outrun is dropped, and the next starts
       [0, 1300],
     ],
     kmh: 72,
-    world: {findRoute: async ask => void (asked ??= ask)},
+    world: {
+      findRoute: async ask => {
+        asked ??= ask;
+        return null;
+      },
+    },
     async before(host, second, at) {
       host.replies.length = 0;
       if (second === 50) {
@@ -280,25 +283,7 @@ test('a request that is never answered is made again', async () => {
   const {asks} = await guidedDrive(map, {
     route: ROUTE,
     driven: MISSED,
-    before: async host => void (host.replies.length = 0),
+    before: async host => host.replies.splice(0),
   });
   expect(asks[1].second - asks[0].second).toBeLessThan(30);
-});
-
-test('crossing from Hong Kong into the mainland causes no reroute', async () => {
-  const border = new MapBuilder({lat: 22.49, lon: 114.07});
-  const road = [
-    [0, 0],
-    [0, 6000],
-  ];
-  border.road(road, {highway: 'primary'});
-  const {states, seconds} = await guidedDrive(border, {route: road, kmh: 100});
-  expect(states).toEqual(['navigating', 'arrived']);
-  expect(
-    Math.max(
-      ...seconds
-        .slice(0, -3)
-        .map(({alongM, trueM}) => Math.abs(alongM - trueM)),
-    ),
-  ).toBeLessThan(15);
 });
