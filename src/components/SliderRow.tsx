@@ -33,6 +33,8 @@ export function SliderRow({
     onChange(
       clamp(Number((Math.round(to / step) * step).toFixed(4)) + 0, min, max),
     );
+  // The slider takes a value of 0 for no value, so its notches count from 1.
+  const notchOf = (at: number): number => 1 + Math.round((at - min) / step);
   return (
     <View className="gap-1 px-5 py-1.5">
       <View className="flex-row justify-between gap-3">
@@ -50,11 +52,11 @@ export function SliderRow({
         <View aria-hidden className="flex-1">
           <Slider
             style={{height: 44}}
-            minimumValue={min}
-            maximumValue={max}
-            step={step}
-            value={value}
-            onValueChange={change}
+            minimumValue={notchOf(min)}
+            maximumValue={notchOf(max)}
+            step={1}
+            value={notchOf(value)}
+            onValueChange={notch => change(min + (notch - 1) * step)}
             minimumTrackTintColor={colors.accent}
             maximumTrackTintColor={colors.outline}
             thumbTintColor={colors.accent}

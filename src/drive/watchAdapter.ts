@@ -6,6 +6,8 @@ import type {ObdSample} from '@/models/ObdSample';
 import type {Services} from '@/services/Services';
 import type {Unsubscribe} from '@/services/Unsubscribe';
 
+const SILENT = {rpm: null, coolantC: null, voltage: null, speedKmh: null};
+
 const adapterIdAtom = atom(get =>
   get(driveHasProAtom) ? get(activeProfileAtom).obdDeviceId : null,
 );
@@ -28,9 +30,7 @@ export function watchAdapter(
     if (id) {
       stopReading = services.obd.watch(id, sample => {
         store.set(obdSampleAtom, sample);
-        if (sample) {
-          onSample(sample);
-        }
+        onSample(sample ?? {...SILENT, at: Date.now()});
       });
     }
   };
