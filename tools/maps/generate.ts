@@ -146,6 +146,8 @@ export function generateGrid({
       yield way(id, ids(first, first + 1, first + 2, first + 3, first), {
         building: 'yes',
         'building:levels': `${1 + Math.floor(noise(id) * 6)}`,
+        // Real extracts hold much that the app skips.
+        'ref:register': `${Math.floor(noise(id) * 1e7)}${Math.floor(noise(~id) * 1e7)}`,
         'addr:street': street.name,
         'addr:housenumber': `${1 + house + (column % 8) * housesPerBlock}`,
         ...(noise(-id) < 0.05 && {

@@ -3,7 +3,7 @@ import {METRES_PER_FOOT} from '@/engine/geo/units';
 import type {Tags} from '../cell';
 import {packSections} from '../format/container';
 import type {Line} from '../osm';
-import {Column} from './Column';
+import {Column, offsetColumn} from './Column';
 
 const METRES_PER_LEVEL = 3;
 const MAX_HEIGHT_M = 1000;
@@ -18,8 +18,8 @@ function heightOf({height, 'building:levels': levels}: Tags): number {
 }
 
 export class BuildingDraft {
-  private readonly outline = [0];
-  private readonly heightM: number[] = [];
+  private readonly outline = offsetColumn();
+  private readonly heightM = new Column(Uint16Array);
   private readonly lat = new Column(Int32Array);
   private readonly lon = new Column(Int32Array);
 
@@ -35,10 +35,10 @@ export class BuildingDraft {
 
   encode(): Uint8Array {
     return packSections('buildings', {
-      outline: this.outline,
+      outline: this.outline.values(),
       lat: this.lat.values(),
       lon: this.lon.values(),
-      heightM: this.heightM,
+      heightM: this.heightM.values(),
     });
   }
 }

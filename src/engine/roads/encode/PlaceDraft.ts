@@ -3,15 +3,21 @@ import {packSections} from '../format/container';
 import {TagWriter} from '../format/tagTable';
 import type {Point} from '../osm';
 import {isPlaceKey, isStreetKey} from '../tags/kept';
+import {Column} from './Column';
 
 /** A street gets one entry in each square of this side (about 200 m) that holds the middle of one of its ways. */
 const STREET_SPACING = 20_000;
+/** No fewer than lie along a cell's side. */
+const SQUARES = 16;
+
+const squareOf = (units: number): number =>
+  Math.floor(units / STREET_SPACING) & (SQUARES - 1);
 
 export class PlaceDraft {
-  private readonly lat: number[] = [];
-  private readonly lon: number[] = [];
+  private readonly lat = new Column(Int32Array);
+  private readonly lon = new Column(Int32Array);
   private readonly tags = new TagWriter();
-  private readonly streets = new Set<string>();
+  private readonly streets = new Set<number>();
 
   add({lat, lon}: Point, tags: Tags, keeps = isPlaceKey): void {
     this.lat.push(lat);
@@ -20,7 +26,10 @@ export class PlaceDraft {
   }
 
   addStreet(point: Point, tags: Tags): void {
-    const square = `${Math.floor(point.lat / STREET_SPACING)} ${Math.floor(point.lon / STREET_SPACING)} ${tags.name}`;
+    const square =
+      (this.tags.offsetOf(tags.name ?? '') * SQUARES + squareOf(point.lat)) *
+        SQUARES +
+      squareOf(point.lon);
     if (!this.streets.has(square)) {
       this.streets.add(square);
       this.add(point, tags, isStreetKey);
@@ -29,8 +38,8 @@ export class PlaceDraft {
 
   encode(layer: 'places' | 'towns'): Uint8Array {
     return packSections(layer, {
-      lat: this.lat,
-      lon: this.lon,
+      lat: this.lat.values(),
+      lon: this.lon.values(),
       ...this.tags.finish(),
     });
   }

@@ -14,7 +14,7 @@ import {packSections} from '../format/container';
 import type {RoadExtras} from '../format/decodeCell';
 import {TagWriter} from '../format/tagTable';
 import {isRoadKey} from '../tags/kept';
-import {Column} from './Column';
+import {Column, offsetColumn} from './Column';
 import {type Run, isBorderId, isOnGridLine} from './runs';
 
 const POINTS_PER_STEP = 4096;
@@ -45,20 +45,22 @@ export class RoadNotes {
 
 export class RoadDraft {
   readonly cameras: Camera[] = [];
-  private readonly wayId: number[] = [];
-  private readonly wayClass: number[] = [];
-  private readonly wayFlags: number[] = [];
-  private readonly wayLimitKmh: number[] = [];
+  private readonly wayId = new Column(Float64Array);
+  private readonly wayClass = new Column(Uint8Array);
+  private readonly wayFlags = new Column(Uint16Array);
+  private readonly wayLimitKmh = new Column(Uint8Array);
   private readonly tags = new TagWriter();
-  private readonly runWay: number[] = [];
-  private readonly runStart = [0];
+  private readonly runWay = new Column(Int32Array);
+  private readonly runStart = offsetColumn();
+  private lastWayId = NaN;
   private readonly ids = new Column(Float64Array);
   private readonly lat = new Column(Int32Array);
   private readonly lon = new Column(Int32Array);
 
   /** A road's runs are added one after another. */
   add(road: Road, run: Run): void {
-    if (this.wayId[this.wayId.length - 1] !== road.id) {
+    if (this.lastWayId !== road.id) {
+      this.lastWayId = road.id;
       this.wayId.push(road.id);
       this.wayClass.push(road.roadClass);
       this.wayFlags.push(road.flags);
@@ -79,10 +81,10 @@ export class RoadDraft {
     yield;
     return packSections(layer, {
       ...graph,
-      wayId: this.wayId,
-      wayClass: this.wayClass,
-      wayFlags: this.wayFlags,
-      wayLimitKmh: this.wayLimitKmh,
+      wayId: this.wayId.values(),
+      wayClass: this.wayClass.values(),
+      wayFlags: this.wayFlags.values(),
+      wayLimitKmh: this.wayLimitKmh.values(),
       ...this.tags.finish(),
       extras: strToU8(JSON.stringify(extras)),
     });
@@ -91,22 +93,19 @@ export class RoadDraft {
   /** For each point that ends an edge, one more than the first point with the same node; else 0. */
   private *findCuts({nodeFlags}: RoadNotes): Job<Uint32Array> {
     const ids = this.ids.values();
+    const runStart = this.runStart.values();
     const cuts = new Uint32Array(ids.length);
     const firstPoints = new Map<number, number>();
     for (let point = 0, run = 0; point < ids.length; point++) {
       const id = ids[point];
-      const startsRun = point === this.runStart[run];
+      const startsRun = point === runStart[run];
       run += startsRun ? 1 : 0;
       const first = firstPoints.get(id);
       if (first !== undefined) {
         cuts[point] = cuts[first] = first + 1;
       } else {
         firstPoints.set(id, point);
-        if (
-          startsRun ||
-          point + 1 === this.runStart[run] ||
-          nodeFlags.has(id)
-        ) {
+        if (startsRun || point + 1 === runStart[run] || nodeFlags.has(id)) {
           cuts[point] = point + 1;
         }
       }
@@ -120,6 +119,7 @@ export class RoadDraft {
   private *cutIntoEdges(cuts: Uint32Array, notes: RoadNotes): Job<Graph> {
     const ids = this.ids.values();
     const [lat, lon] = [this.lat.values(), this.lon.values()];
+    const [runStart, runWay] = [this.runStart.values(), this.runWay.values()];
     const graph = emptyGraph();
     const nodeOfPoint = new Uint32Array(ids.length);
     const nodeAt = (point: number): number => {
@@ -134,8 +134,9 @@ export class RoadDraft {
       }
       return nodeOfPoint[cuts[point] - 1];
     };
-    for (let run = 0; run < this.runWay.length; run++) {
-      const [start, end] = [this.runStart[run], this.runStart[run + 1]];
+    for (let run = 0; run < runWay.length; run++) {
+      const start = runStart[run];
+      const end = runStart[run + 1];
       let from = nodeAt(start);
       let lengthM = 0;
       for (let point = start + 1; point < end; point++) {
@@ -150,7 +151,7 @@ export class RoadDraft {
         if (cuts[point]) {
           graph.edgeFrom.push(from);
           graph.edgeTo.push((from = nodeAt(point)));
-          graph.edgeWay.push(this.runWay[run]);
+          graph.edgeWay.push(runWay[run]);
           graph.edgeLengthM.push(lengthM);
           graph.lat.push(lat[point]);
           graph.edgeShape.push(graph.lon.push(lon[point]));
@@ -176,7 +177,7 @@ export class RoadDraft {
       }
       notes.byViaNode.get(id)?.forEach(keep);
     }
-    for (const id of this.wayId) {
+    for (const id of this.wayId.values()) {
       notes.byViaWay.get(id)?.forEach(keep);
     }
     return {

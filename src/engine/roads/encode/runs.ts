@@ -75,10 +75,16 @@ function crossings(from: Stop, to: Stop): Stop[] {
   );
 }
 
+const isInsideCellOf = (from: Stop, to: Stop): boolean =>
+  Math.floor(from.lat / SIDE) === Math.floor(to.lat / SIDE) &&
+  Math.floor(from.lon / SIDE) === Math.floor(to.lon / SIDE) &&
+  !isOnGridLine(to.lat, to.lon);
+
 function isInsideOneCell({lat, lon, nodes}: OsmWay): boolean {
   const south = Math.floor(lat[0] / SIDE) * SIDE;
   const west = Math.floor(lon[0] / SIDE) * SIDE;
-  const [north, east] = [south + SIDE, west + SIDE];
+  const north = south + SIDE;
+  const east = west + SIDE;
   for (let i = 0; i < nodes.length; i++) {
     const inside =
       lat[i] > south && lat[i] < north && lon[i] > west && lon[i] < east;
@@ -98,12 +104,19 @@ export function runsOf(way: OsmWay): Run[] {
   let run: Run | null = null;
   let previous: Stop | null = null;
   for (let i = 0; i < way.nodes.length; i++) {
-    const [lat, lon] = [way.lat[i], way.lon[i]];
+    const lat = way.lat[i];
+    const lon = way.lon[i];
     // Mappers end a road at 180° east and go on from another node at 180° west.
     const id = Math.abs(lon) === HALF_TURN ? inventedId(lat) : way.nodes[i];
     let from: Stop | null = previous;
     previous = {id, lat, lon};
     if (!from || from.id === id) {
+      continue;
+    }
+    if (run && isInsideCellOf(from, previous)) {
+      run.nodes.push(id);
+      run.lat.push(lat);
+      run.lon.push(lon);
       continue;
     }
     const turns = Math.round((from.lon - lon) / (2 * HALF_TURN));

@@ -95,7 +95,15 @@ export async function listBlobs(file: ByteSource): Promise<BlobRange[]> {
 function* adler32(bytes: Uint8Array): Job<number> {
   let [low, high] = [1, 0];
   for (let i = 0; i < bytes.length;) {
-    for (const end = Math.min(i + ADLER_RUN, bytes.length); i < end; i++) {
+    const end = Math.min(i + ADLER_RUN, bytes.length);
+    for (const fours = end - 3; i < fours; i += 4) {
+      high +=
+        (low += bytes[i]) +
+        (low += bytes[i + 1]) +
+        (low += bytes[i + 2]) +
+        (low += bytes[i + 3]);
+    }
+    for (; i < end; i++) {
       high += low += bytes[i];
     }
     low %= ADLER_MODULUS;

@@ -1,6 +1,7 @@
 import {PbfReader, PbfWriter} from 'pbf';
 
 import type {Tags} from '../cell';
+import {offsetColumn} from '../encode/Column';
 
 /**
  * `text` holds each distinct string once. Entry `i` has the bytes of `tagPairs`
@@ -13,7 +14,7 @@ interface TagTable<Starts> {
 }
 
 export class TagWriter {
-  private readonly starts = [0];
+  private readonly starts = offsetColumn();
   private readonly pairs = new PbfWriter();
   private readonly text = new PbfWriter();
   private readonly offsets = new Map<string, number>();
@@ -22,28 +23,29 @@ export class TagWriter {
     for (const key in tags) {
       const value = tags[key];
       if (value !== undefined && keeps(key)) {
-        this.write(key);
-        this.write(value);
+        this.pairs.writeVarint(this.offsetOf(key));
+        this.pairs.writeVarint(this.offsetOf(value));
       }
     }
     this.starts.push(this.pairs.pos);
   }
 
-  finish(): TagTable<number[]> {
+  finish(): TagTable<Int32Array> {
     return {
-      tagStart: this.starts,
+      tagStart: this.starts.values(),
       tagPairs: this.pairs.finish(),
       text: this.text.finish(),
     };
   }
 
-  private write(string: string): void {
+  /** Stores the string if it is new. */
+  offsetOf(string: string): number {
     let offset = this.offsets.get(string);
     if (offset === undefined) {
       this.offsets.set(string, (offset = this.text.pos));
       this.text.writeString(string);
     }
-    this.pairs.writeVarint(offset);
+    return offset;
   }
 }
 
