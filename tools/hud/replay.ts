@@ -64,6 +64,9 @@ function readDrives(input: string): Drive[] {
   const drives = isXml(text)
     ? [{id: 'gpx', fixes: fixesOfGpx(text)}]
     : parseLines(text, driveSchema);
+  if (!drives.length) {
+    throw new InputError(`${input} is empty`);
+  }
   for (const {id, fixes} of drives) {
     fixes.sort((a, b) => a.at - b.at);
     if (
@@ -71,7 +74,7 @@ function readDrives(input: string): Drive[] {
       LONGEST_DRIVE_HOURS * 3_600_000
     ) {
       throw new InputError(
-        `drive ${id} lasts over ${LONGEST_DRIVE_HOURS} hours; check that its times are all epoch milliseconds`,
+        `drive ${id} lasts over ${LONGEST_DRIVE_HOURS} hours; look for a stray time, or one that is not in epoch milliseconds`,
       );
     }
   }

@@ -79,9 +79,13 @@ export class Lookout {
     const camera = cameras
       ? this.cameras.update(car.position, ahead, roads, withinM)
       : null;
-    const nextLimit = limits ? nextLimitOn(ahead, roads, wallAt) : null;
+    const limit = limits ? this.tracker.limitAt(wallAt) : null;
+    const nextLimit =
+      limits && !this.tracker.inDoubt
+        ? nextLimitOn(ahead, roads, wallAt)
+        : null;
     return {
-      limit: limits ? this.tracker.limitAt(wallAt) : null,
+      limit,
       nextLimit: nextLimit && nextLimit.distanceM <= withinM ? nextLimit : null,
       camera: camera && {
         ...camera,

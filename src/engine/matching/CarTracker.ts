@@ -1,5 +1,5 @@
 import {positionOf} from '@/engine/geo/coordinate';
-import {distanceM} from '@/engine/geo/measure';
+import {RADIANS, bearingDeg, distanceM} from '@/engine/geo/measure';
 import {FixGate, accuracyOf} from '@/engine/speed/FixGate';
 import {type Motion, MotionMeter} from '@/engine/speed/MotionMeter';
 import {Odometer} from '@/engine/speed/Odometer';
@@ -24,6 +24,8 @@ import type {Neighbourhood} from './neighbourhood';
 export const ESTIMATE_AFTER_S = 2;
 /** Up to this long, the speeds at a gap's two ends tell what happened in it. */
 const SHORT_GAP_S = 8;
+/** A car in a queue moves this far, in accuracies, without ever showing a speed. */
+const CREPT_ACCURACIES = 4;
 
 interface Sighted {
   fix: Fix;
@@ -42,8 +44,8 @@ export class CarTracker {
   /** The last accepted fix, and the last that was accurate too. */
   private latest: Fix | null = null;
   private good: Sighted | null = null;
-  /** When the matcher last saw a fix, by the fixes' clock, and the metres since. */
-  private observedAt = 0;
+  /** The last fix that the matcher saw, and the metres driven since. */
+  private observed: Fix | null = null;
   private unobservedM = 0;
   private verdict = new Verdict();
   private settled: Whereabouts | null = null;
@@ -55,6 +57,11 @@ export class CarTracker {
 
   get spot(): Spot | null {
     return this.reckoning ? this.reckoning.spot : this.verdict.onRoad;
+  }
+
+  /** Whether the car could as well be on a road with another limit. */
+  get inDoubt(): boolean {
+    return this.reckoning ? !this.reckoning.sure : this.verdict.doubted;
   }
 
   setRoads(roads: Neighbourhood): void {
@@ -96,12 +103,11 @@ export class CarTracker {
     this.unobservedM += drivenM;
     this.reckoning = null;
     this.good = now;
+    const standing = now.motion.speedMs === 0 && drivenM === 0;
+    const creptM = standing ? this.creptM(fix) : null;
+    this.unobservedM += creptM ?? 0;
     // A standing car's drift says nothing new of its road, however long it is listened to.
-    if (
-      now.motion.speedMs !== 0 ||
-      drivenM > 0 ||
-      !this.matcher?.guesses.length
-    ) {
+    if (!standing || creptM !== null || !this.matcher?.guesses.length) {
       this.observe(now);
       this.settle(now);
     }
@@ -187,14 +193,24 @@ export class CarTracker {
     return Math.max(apartM, this.reckoning?.lengthTo(to.fix) ?? 0);
   }
 
+  /** How far forwards a car without speed has come since it was last observed. Null while drift explains it. */
+  private creptM(fix: Fix): number | null {
+    const from = this.observed ?? fix;
+    const apartM = distanceM(from, fix);
+    const offDeg = bearingDeg(from, fix) - (this.settled?.headingDeg ?? 0);
+    return apartM > CREPT_ACCURACIES * accuracyOf(fix)
+      ? apartM * Math.cos(offDeg * RADIANS)
+      : null;
+  }
+
   private observe({fix, motion}: Sighted): void {
     const observation: Observation = {
       fix,
       motion,
-      elapsedS: Math.max(0.1, (fix.at - this.observedAt) / 1000),
+      elapsedS: Math.max(0.1, (fix.at - (this.observed?.at ?? 0)) / 1000),
       drivenM: this.unobservedM,
     };
-    this.observedAt = fix.at;
+    this.observed = fix;
     this.unobservedM = 0;
     this.matcher?.observe(observation, this.hint);
   }

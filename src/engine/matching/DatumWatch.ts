@@ -11,8 +11,11 @@ import type {Neighbourhood} from './neighbourhood';
 const SAMPLE_EVERY_M = 30;
 const SAMPLES = 30;
 const ALIGNED_DEG = 20;
-/** By how many samples the other datum must lead: to withhold limits, and to tell the driver. */
-const DOUBT_LEAD = 2;
+/** While both datums fit from the start, limits wait this long for one to fail. */
+const SAMPLES_TO_SETTLE_A_TIE = 10;
+/** Limits are withheld once the other datum leads, and fits this share of the samples. */
+const DOUBT_SHARE = 0.75;
+/** The driver is told once it leads by this many samples. */
 const PROOF_LEAD = 12;
 /** Chance puts a shifted drive on some road now and then, but not this steadily. */
 const PROOF_SHARE = 0.85;
@@ -57,11 +60,8 @@ export class DatumWatch {
       this.wrong = null;
     }
     const due =
-      car.trusted &&
-      car.moving &&
-      car.headingDeg !== null &&
-      car.odometerM - this.sampledAtM >= SAMPLE_EVERY_M;
-    if (due && roads.frame.datum === 'gcj02') {
+      car.trusted && car.odometerM - this.sampledAtM >= SAMPLE_EVERY_M;
+    if (due && cells.length && roads.frame.datum === 'gcj02') {
       this.sampledAtM = car.odometerM;
       new Map(cells.map(cell => [sourceOf(cell), cell])).forEach(cell =>
         this.sample(cell, car, roads),
@@ -75,7 +75,10 @@ export class DatumWatch {
     const fits = (point: Wgs84): boolean =>
       nearestEdges(graph, point, radiusM).some(
         ({arc, bearingDeg}) =>
-          Math.abs(wrapDeg(2 * (bearingDeg - car.headingDeg!))) <=
+          // Doubling the angle makes a road's two directions one.
+          Math.abs(
+            wrapDeg(2 * (bearingDeg - (car.headingDeg ?? bearingDeg))),
+          ) <=
             2 * ALIGNED_DEG && sourceOf(graph.cellOf(arc)) === source,
       );
     // Where the car would seem to be, if the source's numbers were really in the other datum.
@@ -90,13 +93,14 @@ export class DatumWatch {
     this.samples.set(source, samples);
     const fitting = samples.filter(({other}) => other).length;
     const lead = fitting - samples.filter(({declared}) => declared).length;
-    if (lead >= PROOF_LEAD && fitting >= PROOF_SHARE * samples.length) {
+    const share = fitting / samples.length;
+    if (lead >= PROOF_LEAD && share >= PROOF_SHARE) {
       this.wrong ??= {sourceId: cell.sourceId, datum};
     } else if (lead <= -PROOF_LEAD && this.wrong?.sourceId === cell.sourceId) {
       this.wrong = null;
     }
-    const leaning =
-      lead >= DOUBT_LEAD || (lead > 0 && fitting === samples.length);
+    const undecided = share === 1 && samples.length <= SAMPLES_TO_SETTLE_A_TIE;
+    const leaning = undecided || (lead > 0 && share >= DOUBT_SHARE);
     if (leaning || this.wrong?.sourceId === cell.sourceId) {
       this.doubted.add(source);
     } else {

@@ -15,6 +15,8 @@ export const ESTIMATE_UNMAPPED_S = 120;
 /** A car this slow is more likely parking than entering a tunnel. */
 const CRAWL_MS = 2.5;
 const TOWN_MS = 12;
+/** Longer without a tick, the app was suspended, and the car could be anywhere. */
+const LONGEST_STEP_S = 30;
 /** The trail keeps a point about this often. */
 const TRAIL_STEP_M = 20;
 
@@ -61,16 +63,17 @@ export class DeadReckoning implements Whereabouts {
   ): number {
     const elapsedS = (at - this.at) / 1000;
     this.at = at;
-    if (carMs === null) {
+    const slept = elapsedS > LONGEST_STEP_S;
+    if (carMs === null || slept) {
       this.measured = false;
       this.patience -= elapsedS / this.limitS();
     }
-    if (this.patience < 0) {
+    if (this.patience < 0 || slept) {
       this.expired = true;
       this.spot = null;
     }
     this.speedMs = carMs ?? (this.expired ? 0 : this.speedMs);
-    const metres = this.speedMs * elapsedS;
+    const metres = slept ? 0 : this.speedMs * elapsedS;
     this.drivenM += metres;
     if (metres > 0 && !this.expired) {
       this.move(metres, roads, hint);

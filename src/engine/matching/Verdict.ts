@@ -73,10 +73,10 @@ export class Verdict {
   /** The road's limit, unless the roads that it could be confused with have another. */
   limitAt({roads}: RoadMatcher, at: number): SpeedLimit | null {
     const {onRoad} = this;
-    const limit = onRoad && roads.limitOn(onRoad.road, at);
-    if (!limit) {
+    if (!onRoad) {
       return null;
     }
+    const limit = roads.limitOn(onRoad.road, at);
     const agreement = this.support(onRoad, ({road}) =>
       isSameLimit(roads.limitOn(road, at), limit),
     );

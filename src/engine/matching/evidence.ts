@@ -64,7 +64,7 @@ export class Evidence implements Sighting {
 
     const driftKept =
       (receiverM ** 2 * Math.exp(-elapsedS / RECEIVER_MEMORY_S) +
-        MAP_ERROR_M ** 2 * Math.exp(-drivenM / MAP_MEMORY_M)) /
+        MAP_ERROR_M ** 2 * Math.exp(-Math.abs(drivenM) / MAP_MEMORY_M)) /
       this.driftM ** 2;
     const driftVariance = this.driftM ** 2 * (1 - driftKept ** 2);
     const speedErrorMs = motion.derivedSpeed

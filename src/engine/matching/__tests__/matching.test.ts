@@ -187,6 +187,34 @@ describe('choosing the road', () => {
     expect(new Set(waiting.map(({view}) => view.car?.headingDeg)).size).toBe(1);
   });
 
+  test('a queue too slow to show a speed still reaches the next limit', async () => {
+    const map = new MapBuilder();
+    map.road(
+      [
+        [0, 0],
+        [300, 0],
+      ],
+      {maxspeed: '80'},
+    );
+    map.road(
+      [
+        [300, 0],
+        [600, 0],
+      ],
+      {maxspeed: '50'},
+    );
+    const drive = await driveOn(
+      map,
+      [
+        [0, 0],
+        [450, 0],
+      ],
+      {kmh: alongM => (alongM < 200 ? 40 : 1.5)},
+    );
+    expect(signs(between(drive, 0, 280))).toEqual([80]);
+    expect(signs(between(drive, 370))).toEqual([50]);
+  });
+
   test('after a U-turn the other direction’s limit applies', async () => {
     const map = new MapBuilder();
     map.road(

@@ -182,6 +182,15 @@ describe('clocks', () => {
     expect(engine.view).toMatchObject({speedKmh: null, car: null});
   });
 
+  test('a suspended app guesses nothing about the time it missed', () => {
+    const engine = new DriveEngine(testConfig());
+    engine.handle({type: 'fix', fix: fixAfter(0), at: T0});
+    engine.handle({type: 'tick', at: T0 + 100_000});
+    expect(engine.view.car).toMatchObject({estimated: false, odometerM: 0});
+    engine.handle({type: 'fix', fix: fixAfter(101), at: T0 + 101_000});
+    expect(engine.view.car?.odometerM).toBeCloseTo(2020, 0);
+  });
+
   test('a backlog of old fixes is not shown', () => {
     const engine = new DriveEngine(testConfig());
     for (let second = 0; second < 10; second++) {
