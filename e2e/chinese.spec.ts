@@ -2,7 +2,7 @@ import {convert} from '@/engine/geo/datum';
 import {distanceM} from '@/engine/geo/measure';
 
 import {MapBuilder} from '../tools/maps/MapBuilder';
-import {test} from './support/marketTown';
+import {test} from './support/highStreet';
 import {expect} from './support/test';
 
 const READERS = [
@@ -57,7 +57,7 @@ const SCREENS =
   );
 /** Names and symbols that Chinese text writes in Latin letters too. */
 const LATIN =
-  /OpenStreetMap|Overpass|OBD-II|ELM327|WGS-84|GCJ-02|GPS|CSV|OLED|HDR|km\/h|mph|\S*\.osm\.pbf|https?:\S+|Android( Auto)?|iOS|iPhone|CarPlay|Siri/g;
+  /OpenStreetMap|Overpass|OBD-II|ELM327|WGS-84|GCJ-02|GPS|CSV|OLED|HDR|km\/h|mph|MB|\.osm\.pbf|[a-z.]+\.(org|de)|https?:\S+|Android( Auto)?|iOS|iPhone|CarPlay|Siri/g;
 
 /** An invented riverside in the mainland, where a wrong datum puts the car 480 m off its road. */
 function riverside(datum) {
@@ -130,6 +130,7 @@ for (const {locale, datum, words, prompt, arrival} of READERS) {
       const map = riverside(datum);
       const {lat, lon} = convert(map.at(PIN), 'gcj02');
       const text = `【高德地图】望江公寓 https://uri.amap.com/marker?position=${lon.toFixed(6)},${lat.toFixed(6)}&name=${encodeURIComponent('望江公寓')}`;
+      const start = {...map.at([0, 100]), speedMs: 0};
       const readout = name => page.getByTestId(`hud-${name}`);
       const drive = (from, to, spotAt, headingDeg) =>
         phone.drive(
@@ -140,12 +141,12 @@ for (const {locale, datum, words, prompt, arrival} of READERS) {
           })),
         );
 
-      await phone.moveTo(map.at([0, 100]));
+      await phone.moveTo(start);
       await phone.open(`/share?text=${encodeURIComponent(text)}`, {
         pro: true,
         clock: true,
         settings: {
-          roadServerUrl: (await serve(map)).url,
+          roadServerUrl: (await serve(map)).roadServerUrl,
           roadServerDatum: datum,
           mapMode: 'off',
         },
@@ -170,6 +171,7 @@ for (const {locale, datum, words, prompt, arrival} of READERS) {
       await phone.tap('返回');
       await expectNoEnglish(page);
       await phone.tap(new RegExp(`^${words.home},`));
+      await phone.driveUntil(Array(20).fill(start), readout('turn'));
       await expect(readout('turn')).toHaveAccessibleName(words.turn);
       await drive(100, 300, north => [0, north], 0);
       await expect(readout('limit')).toHaveAccessibleName(

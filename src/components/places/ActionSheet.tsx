@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {LucideIcon} from 'lucide-react-native';
 import {type ReactElement, useState} from 'react';
 
@@ -26,10 +27,12 @@ export function ActionSheet({
   onGone: () => void;
 }): ReactElement {
   const [closing, close] = useState<{chosen?: Action}>();
+  // A shortcut or the phone's lying flat can bring the HUD up under an open sheet.
+  const focused = useIsFocused();
   return (
     <Sheet
       title={title}
-      visible={!closing}
+      visible={!closing && focused}
       onClose={() => close(earlier => earlier ?? {})}
       onHidden={() => {
         onGone();

@@ -1,3 +1,5 @@
+import {Keyboard} from 'react-native';
+
 import {type SearchRow, isSaved} from '@/engine/places/searchRows';
 import {useCurrentPosition} from '@/hooks/useCurrentPosition';
 import {useGoTo} from '@/hooks/useGoTo';
@@ -20,6 +22,7 @@ export function useChoice({navigation, route}: ScreenProps<'Search'>): Choice {
 
   const choose: Choice['choose'] = (row, handsFree = false) => {
     const {destination} = row;
+    Keyboard.dismiss();
     if (saveAs) {
       if (edits.save(saveAs, destination)) {
         navigation.goBack();

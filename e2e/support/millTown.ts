@@ -1,7 +1,4 @@
-import {OverpassStandIn} from '@testing/overpassStandIn';
-
 import {MapBuilder} from '../../tools/maps/MapBuilder';
-import {test as base} from './test';
 
 /** A high street, with a right turn into Mill Lane after 600 m. */
 export const town = new MapBuilder();
@@ -28,18 +25,6 @@ town.node([500, 610], {
   'addr:housenumber': '5',
 });
 town.node([10, 1000], {amenity: 'school', name: 'Millbrook School'});
-
-/** `serve` starts a road server for a map, and returns its address and a way to stop it early. */
-export const test = base.extend({
-  serve: async ({phone: _}, use) => {
-    const servers = [];
-    await use(async map => {
-      servers.push(await new OverpassStandIn(map).listen());
-      return servers.at(-1);
-    });
-    await Promise.all(servers.map(server => server.close()));
-  },
-});
 
 /** Gives the page a recognizer that hears one sentence. */
 export async function hearing(page, sentence: string) {
