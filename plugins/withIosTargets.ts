@@ -1,3 +1,4 @@
+import type {ExpoConfig} from 'expo/config';
 import {
   type ConfigPlugin,
   IOSConfig,
@@ -11,10 +12,14 @@ const EXTENSION = 'ShareExtension';
 
 function addShareExtension(
   project: XcodeProject,
-  appId: string,
-  version: string,
-  build: string,
+  {ios, version}: ExpoConfig,
 ): void {
+  const {
+    bundleIdentifier: appId,
+    buildNumber: build = '1',
+    appleTeamId: team,
+  } = ios!;
+
   // Without these sections, the app is silently not made to depend on the new target.
   const {objects} = project.hash.project;
   objects.PBXTargetDependency ??= {};
@@ -53,6 +58,7 @@ function addShareExtension(
       INFOPLIST_FILE: `"${SOURCES}/${EXTENSION}-Info.plist"`,
       MARKETING_VERSION: version,
       PRODUCT_BUNDLE_IDENTIFIER: `"${appId}.share"`,
+      ...(team && {DEVELOPMENT_TEAM: team}),
       SWIFT_VERSION: '5.0',
       TARGETED_DEVICE_FAMILY: '1',
     });
@@ -67,12 +73,7 @@ const withIosTargets: ConfigPlugin = config =>
       groupName: mod.modRequest.projectName!,
       project,
     });
-    addShareExtension(
-      project,
-      mod.ios!.bundleIdentifier!,
-      mod.version!,
-      mod.ios!.buildNumber ?? '1',
-    );
+    addShareExtension(project, mod);
     return mod;
   });
 

@@ -21,9 +21,12 @@ export function setUpPhone({store, i18n}: Services): void {
   if (Platform.OS !== 'android') {
     return;
   }
-  // The task does nothing but exist, which keeps timers running during a drive.
+  // The task does nothing but exist, which keeps timers running out of sight.
   // Our module begins and ends it.
-  AppRegistry.registerHeadlessTask('Drive', () => () => new Promise(() => {}));
+  AppRegistry.registerHeadlessTask(
+    'KeepTimers',
+    () => () => new Promise(() => {}),
+  );
 
   const native = androidModule();
   const tell = (): void => {

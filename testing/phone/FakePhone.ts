@@ -22,6 +22,7 @@ const newPhone = () => ({
   probes: true,
   thermal: 'nominal',
   inCall: false,
+  speakerphone: false,
   ducking: false,
   recording: false,
   voices: VOICES,

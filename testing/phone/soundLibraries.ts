@@ -34,7 +34,9 @@ export const speech = {
 };
 
 export const audio = {
-  setAudioModeAsync: async () => undefined,
+  async setAudioModeAsync() {
+    phone.speakerphone ||= phone.inCall && Platform.OS === 'android';
+  },
   /** A player that has reached its end is silent until it is sent back. */
   createAudioPlayer(source) {
     let atEnd = false;

@@ -9,8 +9,6 @@ import {Dictation} from './Dictation';
 import type {Speech} from './Speech';
 import {failureFor} from './failureFor';
 
-/** The errors with which a phone says that it has no model of its own for the language. */
-const NO_MODEL = ['language-not-supported', 'service-not-allowed'];
 /** How long a recognizer may take to report its end. */
 const END_WITHIN_MS = 1500;
 
@@ -30,7 +28,7 @@ function abort(): Promise<void> {
 
 /** Tries the phone's own model first, and the system's service only if there is none. */
 function recognize(lang: string, dictation: Dictation): () => Promise<void> {
-  // iOS ignores the demand where it cannot be met, and Android crashes on it.
+  // iOS ignores the demand where it cannot be met, and Android fails on it.
   let onDevice =
     Platform.OS === 'ios' || recognizer.supportsOnDeviceRecognition();
   let retry = false;
@@ -48,9 +46,11 @@ function recognize(lang: string, dictation: Dictation): () => Promise<void> {
       dictation.heard(results[0]?.transcript ?? '', isFinal),
     ),
     recognizer.addListener('error', ({error}) => {
-      retry = onDevice && NO_MODEL.includes(error);
+      // Recognizers have many ways to say that they lack the language.
+      const failure = failureFor(error);
+      retry = onDevice && (failure === 'unavailable' || failure === 'offline');
       if (!retry) {
-        dictation.end(failureFor(error));
+        dictation.end(failure);
       }
     }),
     recognizer.addListener('end', () => {

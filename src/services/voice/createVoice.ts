@@ -41,7 +41,8 @@ export function createVoice({device}: Services): Voice {
   }
 
   async function duck(): Promise<void> {
-    if (!modeIsSet) {
+    // On Android this also turns the speakerphone on, so it waits for the end of a call.
+    if (!modeIsSet && !native.isInCall()) {
       // Our module ducks, for speech and tones alike; expo-audio is to leave the focus alone.
       await setAudioModeAsync({
         playsInSilentMode: true,

@@ -52,6 +52,7 @@ test.each([
   ['offline', () => phone.emit('error', {error: 'network'})],
   ['unavailable', () => phone.emit('error', {error: 'busy'})],
 ])('fails with %s', async (failure, provoke) => {
+  phone.recognizer.hasModel = false;
   const {heard} = await listen();
   await provoke();
   await pass(100);

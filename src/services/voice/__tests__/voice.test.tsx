@@ -116,3 +116,11 @@ test('a tone sounds every time, and does not end the ducking under a sentence', 
     'overspeed',
   ]);
 });
+
+test('a first tone during a call sounds, and leaves the call where it is', async () => {
+  phone.inCall = true;
+  voice.play('overspeed');
+  await pass(1000);
+  expect(phone.sounds).toContain('overspeed');
+  expect(phone.speakerphone).toBe(false);
+});
