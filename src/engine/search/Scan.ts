@@ -7,10 +7,10 @@ import {UNITS_PER_DEGREE} from '@/engine/roads/cell';
 import {type Ranking, distanceCost} from './Ranking';
 import {fold, hasHan} from './fold';
 import type {CellIndex, Entry, Sounds} from './indexCell';
-import {Cost, matchWords, partialCost} from './matchWords';
+import {Cost, lineOf, matchWords, partialCost} from './matchWords';
 import {needlesFor} from './needles';
 import {matchPinyin, syllablesOf, withoutV} from './pinyin';
-import {STREET} from './placeKinds';
+import {CHAIN, STREET} from './placeKinds';
 import type {Query} from './query';
 
 /** Where a scan looks, and what it takes. */
@@ -57,9 +57,6 @@ export class Scan {
     const cells: Candidates[] = [];
     for (let at = 0; at < indexes.length; at++) {
       const index = indexes[at];
-      if (scope.settlementsOnly && !index.settlements.length) {
-        continue;
-      }
       const lines = index.names.containing(anywhere);
       const firstSecondary = lines.length;
       if (withAddress.length) {
@@ -87,7 +84,10 @@ export class Scan {
       for (let at = 0; at < lines.length; at++) {
         const line = lines[at];
         const entry = index.entries[line];
-        const least = partialCost(query.reach, index.names.lengthOf(line) - 1);
+        const least =
+          entry.kind === CHAIN
+            ? 0
+            : partialCost(query.reach, index.names.lengthOf(line) - 1);
         if (
           floor + least - entry.kind.fame < ranking.limit &&
           (at < firstSecondary || entry.address) &&
@@ -146,7 +146,10 @@ export class Scan {
     const {query, forgiving} = this;
     const whole = matchWords(line, query.words, forgiving, entry.address);
     if (whole) {
-      this.offer(index, entry, whole.cost);
+      // Who asks for a chain means the nearest branch, be it an Express or an Extra.
+      const isBranch =
+        entry.kind === CHAIN && line.startsWith(lineOf(query.folded));
+      this.offer(index, entry, isBranch ? 0 : whole.cost);
     }
     if (entry.kind !== STREET) {
       return;

@@ -7,7 +7,7 @@ import type {SearchResult} from '@/models/Place';
 
 import {type Hit, Ranking} from './Ranking';
 import {Scan, type Scope} from './Scan';
-import {hasHan} from './fold';
+import {fold, hasHan} from './fold';
 import type {CellIndex} from './indexCell';
 import {Cost} from './matchWords';
 import {positionIn} from './position';
@@ -47,13 +47,19 @@ function* findTown(
   near: Wgs84,
 ): Job<Hit | undefined> {
   const scope: Scope = {centre: near, settlementsOnly: true};
-  const withSettlements = indexes.filter(index => index.settlements.length);
   for (const name of towns) {
     const ranking = new Ranking();
     // The map says 北京市 where people say 北京.
     for (const spelling of hasHan(name) ? [name, `${name}市`] : [name]) {
-      const scan = new Scan(parseQuery(spelling), scope, false, ranking);
-      yield* scan.over(withSettlements);
+      const folded = fold(spelling);
+      const holding = indexes.filter(({settlementNames}) =>
+        explicit ? settlementNames.size : settlementNames.has(folded),
+      );
+      if (holding.length) {
+        yield* new Scan(parseQuery(spelling), scope, false, ranking).over(
+          holding,
+        );
+      }
     }
     const town =
       ranking.hits.find(({mismatch}) => mismatch <= Cost.pinyin) ??
@@ -142,7 +148,7 @@ export function* findPlaces(
   const least = ranking.leastMismatch;
   const unsure = ranking.hits.length ? 'weak' : 'none';
   return {
-    results: resultsOf(ranking.hits, indexes, near, reader),
+    results: yield* resultsOf(ranking.hits, indexes, near, reader),
     best: least <= EXACT ? 'exact' : least <= FAIR ? 'fair' : unsure,
     town: townHit ? townOf(townHit) : null,
   };

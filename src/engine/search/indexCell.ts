@@ -6,7 +6,7 @@ import {Lines} from './Lines';
 import {fold, hasHan} from './fold';
 import {lineOf} from './matchWords';
 import {loadPinyin, syllablesOf} from './pinyin';
-import {type Kind, STREET, kindOf} from './placeKinds';
+import {type Kind, POSTCODE, STREET, kindOf} from './placeKinds';
 
 /** One named place, or all that a cell has of one street. */
 export interface Entry {
@@ -36,6 +36,8 @@ export interface CellIndex {
   entries: Entry[];
   sounds: Sounds | null;
   settlements: Entry[];
+  /** Their names, folded. */
+  settlementNames: Set<string>;
   topFame: number;
 }
 
@@ -43,6 +45,8 @@ const PLACES_PER_STEP = 250;
 const SOUNDS_PER_STEP = 50;
 
 const NO_HOUSES: number[] = [];
+/** British, Irish, Dutch and Canadian codes name a few doors; a code of digits names a whole district. */
+const STREET_POSTCODE = /^(?=.*[A-Z])\w{2,4} ?\w{2,4}$/;
 const PLAIN_NUMBER = /^\d+$/;
 
 const nameKeys = new Map<string, boolean>();
@@ -63,10 +67,12 @@ class Builder {
   readonly lines: string[] = [];
   readonly entries: Entry[] = [];
   readonly settlements: Entry[] = [];
+  readonly settlementNames = new Set<string>();
   /** The lines that are also searched by sound. */
   readonly chinese: number[] = [];
   topFame = STREET.fame;
   private readonly streets = new Map<string, Entry>();
+  private readonly postcodes = new Set<string>();
   private readonly addresses = new Map<string, string>();
 
   add(place: number, tags: Tags): void {
@@ -82,8 +88,25 @@ class Builder {
         }
       }
     }
+    const postcode = tags['addr:postcode'];
+    if (postcode !== undefined && !this.postcodes.has(postcode)) {
+      this.addPostcode(place, postcode);
+    }
     if (tags.name !== undefined) {
       this.addNamed(place, tags, tags.name, street);
+    }
+  }
+
+  private addPostcode(place: number, postcode: string): void {
+    this.postcodes.add(postcode);
+    if (STREET_POSTCODE.test(postcode)) {
+      const entry = {
+        kind: POSTCODE,
+        places: [place],
+        address: '',
+        houses: NO_HOUSES,
+      };
+      this.addLine(entry, fold(postcode), false);
     }
   }
 
@@ -147,6 +170,9 @@ class Builder {
     if (bySound && hasHan(folded)) {
       this.chinese.push(this.lines.length);
     }
+    if (entry.kind.radiusM) {
+      this.settlementNames.add(folded);
+    }
     this.lines.push(lineOf(folded));
     this.entries.push(entry);
   }
@@ -185,6 +211,7 @@ export function* indexCell(cell: PlaceCell): Job<CellIndex> {
     entries: builder.entries,
     sounds: builder.chinese.length ? yield* soundsOf(builder) : null,
     settlements: builder.settlements,
+    settlementNames: builder.settlementNames,
     topFame: builder.topFame,
   };
 }

@@ -1,14 +1,15 @@
 import {METRES_PER_DEGREE, RADIANS, metresBetween} from '@/engine/geo/measure';
 import {type Tags, UNITS_PER_DEGREE} from '@/engine/roads/cell';
+import type {Box} from '@/engine/roads/grid';
 
 import type {CellIndex} from './indexCell';
-import type {Kind} from './placeKinds';
+import {type Kind, METROPOLIS} from './placeKinds';
 
 export interface Settlement {
   kind: Kind;
   lat: number;
   lon: number;
-  tags(): Tags;
+  tags: Tags;
 }
 
 /** Where a place lies, as far as the nearest settlements tell. */
@@ -23,51 +24,44 @@ const TOWN_REACH = 1.5;
 const reachOf = ({radiusM, isTown}: Kind): number =>
   isTown ? radiusM * TOWN_REACH : radiusM;
 
-const settlementsOf = (indexes: CellIndex[]): Settlement[] =>
-  indexes.flatMap(({cell, settlements}) =>
-    settlements.map(({kind, places: [place]}) => {
-      let tags: Tags | undefined;
-      return {
-        kind,
-        lat: cell.lat[place] / UNITS_PER_DEGREE,
-        lon: cell.lon[place] / UNITS_PER_DEGREE,
-        tags: () => (tags ??= cell.tagsOf(place)),
-      };
-    }),
-  );
+const MAX_REACH_DEG = reachOf(METROPOLIS) / METRES_PER_DEGREE;
 
-interface Gazetteer {
-  all: Settlement[];
-  reaching: Map<CellIndex, Settlement[]>;
+function settlementsReaching(
+  {box}: CellIndex,
+  indexes: CellIndex[],
+): Settlement[] {
+  const stretch = 1 / Math.cos(box.south * RADIANS);
+  const isWithin = (other: Box, deg: number): boolean =>
+    other.north > box.south - deg &&
+    other.south < box.north + deg &&
+    other.east > box.west - deg * stretch &&
+    other.west < box.east + deg * stretch;
+  const reaching: Settlement[] = [];
+  for (const {cell, settlements, box: other} of indexes) {
+    for (const entry of isWithin(other, MAX_REACH_DEG) ? settlements : []) {
+      const {kind} = entry;
+      const place = entry.places[0];
+      const lat = cell.lat[place] / UNITS_PER_DEGREE;
+      const lon = cell.lon[place] / UNITS_PER_DEGREE;
+      const point = {south: lat, north: lat, west: lon, east: lon};
+      if (isWithin(point, reachOf(kind) / METRES_PER_DEGREE)) {
+        reaching.push({kind, lat, lon, tags: cell.tagsOf(place)});
+      }
+    }
+  }
+  return reaching;
 }
 
 /** Kept for as long as searches are given the same list of cells. */
-const gazetteers = new WeakMap<CellIndex[], Gazetteer>();
+const known = new WeakMap<CellIndex[], Map<CellIndex, Settlement[]>>();
 
-function settlementsReaching(
+function settlementsAround(
   index: CellIndex,
   indexes: CellIndex[],
 ): Settlement[] {
-  let gazetteer = gazetteers.get(indexes);
-  if (!gazetteer) {
-    gazetteer = {all: settlementsOf(indexes), reaching: new Map()};
-    gazetteers.set(indexes, gazetteer);
-  }
-  let reaching = gazetteer.reaching.get(index);
-  if (!reaching) {
-    const {south, north, west, east} = index.box;
-    const stretch = 1 / Math.cos(south * RADIANS);
-    reaching = gazetteer.all.filter(({kind, lat, lon}) => {
-      const deg = reachOf(kind) / METRES_PER_DEGREE;
-      return (
-        lat > south - deg &&
-        lat < north + deg &&
-        lon > west - deg * stretch &&
-        lon < east + deg * stretch
-      );
-    });
-    gazetteer.reaching.set(index, reaching);
-  }
+  const byCell = known.get(indexes) ?? new Map<CellIndex, Settlement[]>();
+  const reaching = byCell.get(index) ?? settlementsReaching(index, indexes);
+  known.set(indexes, byCell.set(index, reaching));
   return reaching;
 }
 
@@ -81,7 +75,7 @@ export function localityOf(
   const lon = index.cell.lon[place] / UNITS_PER_DEGREE;
   const locality: Locality = {};
   const nearest = {town: 1, district: 1};
-  for (const settlement of settlementsReaching(index, indexes)) {
+  for (const settlement of settlementsAround(index, indexes)) {
     const {kind} = settlement;
     const level = kind.isTown ? 'town' : 'district';
     const share =

@@ -1,4 +1,4 @@
-import {MIN_INSIDE_LETTERS, MIN_TYPO_LETTERS} from './matchWords';
+import {MIN_TYPO_LETTERS} from './matchWords';
 import type {Word} from './query';
 
 /** Strings of which a matching name must hold one, so that few names need a closer look. */
@@ -8,19 +8,21 @@ export interface Needles {
   withAddress: string[];
 }
 
-const MIN_SECOND_LETTERS = 3;
+const MIN_SELECTIVE_LETTERS = 3;
 
 const weightOf = ({stems, unspaced}: Word): number =>
   stems[0].length * (unspaced ? 3 : 1);
 
+/** A scan for a needle that starts with a space stops at every word, so only the shortest get one. */
+const atWordStart = (text: string): string =>
+  text.length < MIN_SELECTIVE_LETTERS ? ` ${text}` : text;
+
 function needlesOf({stems, wholes, unspaced}: Word): string[] {
-  const starts = stems.map(stem =>
-    unspaced || stems[0].length >= MIN_INSIDE_LETTERS ? stem : ` ${stem}`,
+  const starts = unspaced ? stems : stems.map(atWordStart);
+  const others = wholes.filter(
+    whole => !starts.some(start => whole.includes(start)),
   );
-  return [
-    ...starts,
-    ...wholes.filter(whole => !starts.some(start => whole.includes(start))),
-  ];
+  return [...starts, ...others.map(whole => `${atWordStart(whole.trim())} `)];
 }
 
 /** One typo leaves a half of the word whole, unless it swaps the two letters in the middle. */
@@ -34,19 +36,23 @@ function halvesOf({stems: [text], unspaced}: Word): string[] {
   }
   const [head, tail] = [text.slice(0, middle), text.slice(middle)];
   const swapped = head.slice(0, -1) + tail[0] + head.slice(-1) + tail.slice(1);
-  return [` ${head}`, tail, swapped];
+  return [atWordStart(head), tail, swapped];
 }
 
 export function needlesFor(words: Word[], forgiving: boolean): Needles {
   const named = words.filter(word => !word.number);
   const rare = named.filter(word => !word.generic && !word.filler);
-  const pool = [rare, named, words].find(some => some.length) ?? [];
+  // In "Rua da N" the last word is the start of a name rather than "north".
+  const begun = named
+    .slice(-1)
+    .filter(word => word === words[words.length - 1]);
+  const pool = [rare, begun, named, words].find(some => some.length) ?? [];
   const [first, second] = [...pool].sort((a, b) => weightOf(b) - weightOf(a));
   if (!first) {
     return {anywhere: [], withAddress: []};
   }
   const others =
-    second && weightOf(second) >= MIN_SECOND_LETTERS
+    second && weightOf(second) >= MIN_SELECTIVE_LETTERS
       ? needlesOf(pool[0] === first ? second : pool[0])
       : [];
   if (!forgiving) {

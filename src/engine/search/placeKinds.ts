@@ -16,12 +16,14 @@ const kind = (fame: number, radiusM = 0, isTown = false): Kind => ({
 });
 
 export const STREET = kind(0.05);
+export const CHAIN = kind(0);
+export const POSTCODE = kind(0);
 const ORDINARY = kind(0);
 const MINOR = kind(-0.15);
 const STATION = kind(0.3);
 const AIRFIELD = kind(0.2);
 const AIRPORT = kind(0.8);
-const METROPOLIS = kind(1.3, 25_000, true);
+export const METROPOLIS = kind(1.3, 25_000, true);
 const METROPOLIS_POPULATION = 1_000_000;
 
 const SETTLEMENTS = new Map([
@@ -56,5 +58,5 @@ export function kindOf(tags: Tags): Kind {
   if (railway !== undefined) {
     return railway === 'station' ? STATION : MINOR;
   }
-  return ORDINARY;
+  return tags.brand === undefined ? ORDINARY : CHAIN;
 }

@@ -1,13 +1,14 @@
 import type {Wgs84} from '@/engine/geo/coordinate';
 import {distanceM} from '@/engine/geo/measure';
-import type {Tags} from '@/engine/roads/cell';
+import type {Job} from '@/engine/jobs/job';
+import {type Tags, UNITS_PER_DEGREE} from '@/engine/roads/cell';
 import type {SearchResult} from '@/models/Place';
 
 import type {Hit} from './Ranking';
 import {fold, hasHan} from './fold';
 import {type CellIndex, streetOf} from './indexCell';
-import {type Settlement, localityOf} from './localities';
-import {STREET} from './placeKinds';
+import {localityOf} from './localities';
+import {POSTCODE, STREET} from './placeKinds';
 import {positionIn} from './position';
 
 /** Whom the results are written for. */
@@ -26,6 +27,9 @@ const SAME_PLACE_M = 150;
 const SAME_STREET_M = 3200;
 /** Across a town's edge it takes less, or each village's High Street would be one. */
 const SAME_STREET_ACROSS_TOWNS_M = 1200;
+
+/** About 500 m. */
+const NEXT_DOOR = 0.005 * UNITS_PER_DEGREE;
 
 const NUMBER_FIRST = new Set(
   'US CA GB IE IM JE GG AU NZ ZA IN PK LK SG MY PH TH VN FR LU MC MA DZ TN NG KE GH HK'.split(
@@ -49,31 +53,65 @@ interface Described {
   result: SearchResult;
   key: string;
   isStreet: boolean;
-  town?: Settlement;
+  town?: string;
   /** Every piece that was merged into it. */
   points: Wgs84[];
 }
 
+/** The town that a street's nearest house gives, which is surer than the nearest town's name. */
+function postalTown({
+  index: {cell},
+  entry: {houses},
+  place,
+}: Hit): string | undefined {
+  const apart = (other: number): number =>
+    Math.abs(cell.lat[other] - cell.lat[place]) +
+    Math.abs(cell.lon[other] - cell.lon[place]);
+  let nearest = place;
+  for (let at = 1, least = NEXT_DOOR; at < houses.length; at += 2) {
+    if (apart(houses[at]) < least) {
+      nearest = houses[at];
+      least = apart(nearest);
+    }
+  }
+  return cell.tagsOf(nearest)['addr:city'];
+}
+
+/** What a hit is called, and the first part of its address. */
+function titleOf(
+  {entry, isHouse}: Hit,
+  tags: Tags,
+  reader: Reader,
+): [name: string, detail: string] {
+  const street = streetOf(tags) ?? '';
+  const door =
+    street && streetAddress(street, tags['addr:housenumber'] ?? '', reader);
+  if (entry.kind === POSTCODE) {
+    return [tags['addr:postcode']!, street];
+  }
+  if (isHouse) {
+    return [door, tags.name ? reader.nameOf(tags) : ''];
+  }
+  return entry.places.length ? [reader.nameOf(tags), door] : [street, ''];
+}
+
 function describe(
-  {index, entry, place, isHouse}: Hit,
+  hit: Hit,
   indexes: CellIndex[],
   near: Wgs84,
   reader: Reader,
 ): Described {
+  const {index, entry, place} = hit;
   const tags = index.cell.tagsOf(place);
-  const isStreet = entry.kind === STREET && !isHouse;
-  const street = streetOf(tags) ?? '';
-  const door =
-    street && streetAddress(street, tags['addr:housenumber'] ?? '', reader);
-  const isNamed = !isHouse && entry.places.length > 0;
-  const name = isNamed ? reader.nameOf(tags) : isHouse ? door : street;
-
+  const isStreet = entry.kind === STREET && !hit.isHouse;
+  const [name, detail] = titleOf(hit, tags, reader);
   const {town, district} = localityOf(index, place, indexes);
   const isSmaller = !town || entry.kind.radiusM < town.kind.radiusM;
   const parts = [
-    isNamed ? door : isHouse && tags.name ? reader.nameOf(tags) : '',
-    district && !entry.kind.radiusM ? reader.nameOf(district.tags()) : '',
-    tags['addr:city'] ?? (town && isSmaller ? reader.nameOf(town.tags()) : ''),
+    detail,
+    district && !entry.kind.radiusM ? reader.nameOf(district.tags) : '',
+    (isStreet ? postalTown(hit) : tags['addr:city']) ??
+      (town && isSmaller ? reader.nameOf(town.tags) : ''),
   ].filter(
     (part, at, all) => part && part !== name && all.indexOf(part) === at,
   );
@@ -89,9 +127,9 @@ function describe(
       lon: point.lon,
       distanceM: Math.round(distanceM(near, point)),
     },
-    key: fold(isNamed ? tags.name! : name),
+    key: fold((isStreet && entry.places.length && tags.name) || name),
     isStreet,
-    town,
+    town: town?.tags.name,
     points: [point],
   };
 }
@@ -109,12 +147,12 @@ function isSame(kept: Described, other: Described): boolean {
 }
 
 /** Names the hits and merges those that are one place, keeping the best of each. */
-export function resultsOf(
+export function* resultsOf(
   hits: Hit[],
   indexes: CellIndex[],
   near: Wgs84,
   reader: Reader,
-): SearchResult[] {
+): Job<SearchResult[]> {
   const kept: Described[] = [];
   for (let at = 0; at < hits.length && kept.length < MAX_RESULTS; at++) {
     const described = describe(hits[at], indexes, near, reader);
@@ -124,6 +162,7 @@ export function resultsOf(
     } else {
       kept.push(described);
     }
+    yield;
   }
   return kept.map(({result}) => result);
 }

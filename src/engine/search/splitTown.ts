@@ -11,6 +11,8 @@ export interface TownSplit {
 }
 
 const MAX_TOWN_WORDS = 3;
+/** Four digits are a postcode only after a house number. */
+const POSTCODE_AT_END = /(\d.*) \d{4}$| \d{5}$/;
 const MAX_PARTS = 5;
 const HAN_TOWN_LENGTHS = [3, 2];
 
@@ -80,10 +82,7 @@ export function splitTown(raw: string): TownSplit[] {
   const words = text.split(' ');
   const splits: TownSplit[] = [];
   for (let n = Math.min(MAX_TOWN_WORDS, words.length - 1); n > 0; n--) {
-    const subject = words
-      .slice(0, -n)
-      .join(' ')
-      .replace(/ \d{5}$/, '');
+    const subject = words.slice(0, -n).join(' ').replace(POSTCODE_AT_END, '$1');
     splits.push(split(words.slice(-n).join(' '), subject));
   }
   if (words.length > 1) {

@@ -1,6 +1,7 @@
 import type {Wgs84} from '@/engine/geo/coordinate';
 import {keyAt} from '@/engine/roads/grid';
 import {type Findings, findPlaces} from '@/engine/search/findPlaces';
+import {loadPinyin} from '@/engine/search/pinyin';
 import type {Locale} from '@/models/Language';
 import type {SearchResult} from '@/models/Place';
 import {
@@ -62,8 +63,14 @@ export class DeviceSearch implements PlaceSearch {
 
   /** Resolves once all that is stored is indexed. */
   async prepare(near: Wgs84): Promise<void> {
-    // The borders load at their first use, which should not be a keystroke.
-    readerAt(near, this.locale());
+    // The borders and the dictionary load at their first use, which should not be a keystroke.
+    const {country} = readerAt(near, this.locale());
+    if (
+      this.locale().startsWith('zh') ||
+      /^(CN|TW|HK|MO)$/.test(country ?? '')
+    ) {
+      await runJob(loadPinyin());
+    }
     await this.outlookFrom(near).areas;
   }
 

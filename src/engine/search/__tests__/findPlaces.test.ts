@@ -64,6 +64,17 @@ describe('in Latin letters', () => {
   });
   shop(map, 'Greenmart', [520, 10]);
   shop(map, 'Greenmart', [3000, 0], {'addr:street': 'Harbour Way'});
+  shop(map, 'Valuco', [2500, 900], {brand: 'Valuco'});
+  shop(map, 'Valuco Express', [300, 900], {
+    brand: 'Valuco Express',
+    'addr:postcode': 'AS1 4XB',
+  });
+  street(map, 'Edge Lane', 0, -3000);
+  map.node([90, -3010], {
+    'addr:street': 'Edge Lane',
+    'addr:housenumber': '1',
+    'addr:city': 'Southby',
+  });
   const search = searchIn(map);
 
   test.each([
@@ -89,6 +100,9 @@ describe('in Latin letters', () => {
     ['16 Mill Road', '14-16 Mill Road'],
     ['400 N 7th St', '400 North 7th Street'],
     ['rua 25 de abril nº 8', '8 Rua 25 de Abril'],
+    ['valuco', 'Valuco Express'],
+    ['as1 4xb', 'AS1 4XB'],
+    ['AS14XB', 'AS1 4XB'],
     ['milltown', 'Milltown'],
     ['wxa', 'Western Airport'],
   ])('%j finds %s', (text, name) => {
@@ -134,6 +148,10 @@ describe('in Latin letters', () => {
     expect(search('greenmart harbour')[0].address).toBe('Harbour Way, Ashford');
   });
 
+  test('a street is in the town that its houses name', () => {
+    expect(search('edge lane')[0].address).toBe('Southby');
+  });
+
   test('a house that is not mapped gives its street, and no invented door', () => {
     expect(search('99 Mill Road')[0].name).toBe('Mill Road');
   });
@@ -142,6 +160,7 @@ describe('in Latin letters', () => {
     '12 Mill Road, Little Barton',
     '12 mill road little barton',
     '12 Mill Rd, little bar',
+    'Mill Road 12 9490 Little Barton',
     'Nowhere Café, 12 Mill Road, 1234 AB Little Barton, Ireland',
   ])('%j looks in that town, and measures from the driver', text => {
     expect(search(text)[0]).toMatchObject({
