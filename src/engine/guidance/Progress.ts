@@ -29,6 +29,8 @@ export class Progress {
   headingOffDeg = 0;
   private readonly line: RouteLine;
   private readonly leadInM: number;
+  /** Until it has a heading, the car may be on either of two passes of one street. */
+  private headed = false;
   private odometerM: number | null = null;
   /** Driven since the car was last plainly on the line. */
   unsureM: number;
@@ -90,6 +92,7 @@ export class Progress {
       car.moving && (car.speedMs ?? Infinity) >= HEADING_MIN_MS
         ? car.headingDeg
         : null;
+    this.headed ||= headingDeg !== null;
     const foot = this.nearest(
       car.position,
       headingDeg,
@@ -108,7 +111,9 @@ export class Progress {
       this.alongM = foot.alongM - this.leadInM;
     }
     this.unsureM =
-      this.onRoute && foot.offM <= LOCKED_M ? 0 : this.unsureM + drivenM;
+      this.headed && this.onRoute && foot.offM <= LOCKED_M
+        ? 0
+        : this.unsureM + drivenM;
   }
 
   /** Metres from the stretch of line around the car to `point`. */
@@ -132,7 +137,8 @@ export class Progress {
       fromM,
       toM,
       expectedM,
-      surpriseCost: SURPRISE_COST / (1 + this.unsureM / LOOK_AHEAD_M),
+      surpriseCost:
+        SURPRISE_COST / (this.headed ? 1 + this.unsureM / LOOK_AHEAD_M : 1),
     });
   }
 }

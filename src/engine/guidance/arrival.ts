@@ -48,7 +48,7 @@ export function parkedAtPin(
     progress &&
     stoodS < PARKED_ON_ROUTE_S &&
     progress.remainingM > ARRIVAL_M &&
-    progress.offM <= ON_THE_LINE_M;
+    progress.offM <= Math.max(ON_THE_LINE_M, 2 * (car.accuracyM ?? 0));
   return (
     !queueing &&
     Math.min(distanceM(car.position, pin), distanceM(car.measured, pin)) <=

@@ -243,3 +243,23 @@ test('a ferry that strays from its line causes no reroute', async () => {
   });
   expect(states).toEqual(['navigating', 'arrived']);
 });
+
+test('a start beside the route’s way back does not skip to it', async () => {
+  const map = rightHandMap();
+  const route = [
+    [0, 0],
+    [0, 200],
+    [-12, 200],
+    [-12, -300],
+  ];
+  map.road(route, {oneway: 'yes'});
+  const {states} = await guidedDrive(map, {
+    route,
+    fromRest: true,
+    edit: fixes =>
+      fixes.map((fix, second) =>
+        second < 3 ? {...fix, ...travel(fix, 270, 11)} : fix,
+      ),
+  });
+  expect(states).toEqual(['navigating', 'arrived']);
+});
