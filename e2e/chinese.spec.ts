@@ -2,8 +2,7 @@ import {convert} from '@/engine/geo/datum';
 import {distanceM} from '@/engine/geo/measure';
 
 import {MapBuilder} from '../tools/maps/MapBuilder';
-import {test} from './support/highStreet';
-import {expect} from './support/test';
+import {expect, test} from './support/test';
 
 const READERS = [
   {

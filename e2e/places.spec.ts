@@ -1,6 +1,5 @@
-import {test} from './support/highStreet';
 import {hearing, town} from './support/millTown';
-import {expect} from './support/test';
+import {expect, test} from './support/test';
 
 const START = {...town.at([0, 0]), speedMs: 0};
 const PARKED = Array(20).fill(START);

@@ -1,11 +1,12 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useAtomValue, useStore} from 'jotai';
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 
 import {placesAtom, recentsAtom} from '@/atoms/places';
 import {savedAt} from '@/engine/places/savedPlaces';
-import type {SearchRow} from '@/engine/places/searchRows';
+import {type SearchRow, prepareKnown} from '@/engine/places/searchRows';
 import {usePlaceNames} from '@/hooks/usePlaceNames';
+import {runJob} from '@/services/jobs/runJob';
 
 /**
  * The saved places, then the recent ones. The saved are read anew only with a new
@@ -28,7 +29,7 @@ export function useKnownPlaces(query: string): SearchRow[] {
       [store],
     ),
   );
-  return useMemo(
+  const known = useMemo(
     () => [
       ...places.map(place => ({source: place.kind, destination: named(place)})),
       ...recents
@@ -37,4 +38,11 @@ export function useKnownPlaces(query: string): SearchRow[] {
     ],
     [places, recents, named],
   );
+  useEffect(() => {
+    const leaving = new AbortController();
+    // It fails only by being cancelled, and a keystroke does whatever is left.
+    runJob(prepareKnown(known), leaving.signal).catch(() => undefined);
+    return () => leaving.abort();
+  }, [known]);
+  return known;
 }

@@ -12,7 +12,7 @@ import {Section} from '@/components/Section';
 import {usePro} from '@/hooks/usePro';
 
 export function MenuSection(): ReactElement {
-  const {t} = useTranslation(['home', 'places', 'trips', 'obd', 'settings']);
+  const {t} = useTranslation(['places', 'trips', 'obd', 'settings', 'glass']);
   const navigation = useNavigation();
   const {isPro, requirePro} = usePro();
   return (
@@ -24,12 +24,12 @@ export function MenuSection(): ReactElement {
       />
       <ListRow
         icon={Star}
-        title={t('places:title')}
+        title={t('title')}
         onPress={() => navigation.navigate('Places')}
       />
       <ListRow
         icon={Scan}
-        title={t('calibration')}
+        title={t('glass:calibration.title')}
         onPress={() => navigation.navigate('Calibration')}
       />
       <ListRow
