@@ -25,7 +25,9 @@ export function speakerOf({
         locale,
         amount: value => amount(value, locale !== 'zh-Hans'),
         label: text =>
-          /[a-z]{2}/.test(text) ? text : withSpelledNumbers(text),
+          /[a-z]{2}/.test(text)
+            ? text
+            : withSpelledNumbers(text).replace(/[\s()（）]/g, ''),
       }
     : {t, locale, amount: String, label: text => text};
 }

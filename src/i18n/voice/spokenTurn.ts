@@ -79,6 +79,12 @@ function roadOf(
     : (name ?? numbered);
 }
 
+/** Some signposts begin with the exit's number, which is said already. */
+const withoutExitNumber = (place: string, {exitNumber}: Step): string =>
+  exitNumber && place.startsWith(`${exitNumber} `)
+    ? place.slice(exitNumber.length + 1)
+    : place;
+
 function withRoad(speaker: Speaker, step: Step, action: string): string {
   const {t} = speaker;
   if (/^(uturn|ferry|arrive)/.test(step.maneuver)) {
@@ -88,7 +94,7 @@ function withRoad(speaker: Speaker, step: Step, action: string): string {
   // At a town corner the street's name is what counts; elsewhere it is the signpost.
   const signposted = !road || !/^(turn|sharp|merge)/.test(step.maneuver);
   const [first, second] = (signposted ? (step.toward?.split(', ') ?? []) : [])
-    .map(name => spokenName(speaker, {name}))
+    .map(name => spokenName(speaker, {name: withoutExitNumber(name, step)}))
     .filter(name => name && name !== road);
   const place = first && second ? t('voice:places', {first, second}) : first;
   if (road && place) {

@@ -64,6 +64,19 @@ test.each([
     turn({maneuver: 'ramp-right', ref: 'S15', street: {name: '京津高速'}}),
     '前方三百米从右侧上匝道，进入京津高速',
   ],
+  [
+    'zh-Hant',
+    turn(
+      {maneuver: 'exit-left', exitNumber: '9', toward: '9 江邊交流道'},
+      null,
+    ),
+    '請從左側九號出口離開，往江邊交流道方向',
+  ],
+  [
+    'zh-Hans',
+    turn({street: {name: '江底隧道 (上层)'}}, null),
+    '请右转，进入江底隧道上层',
+  ],
   ['zh-Hans', {kind: 'camera', limit: LIMIT}, '前方有测速拍照，限速八十'],
   [
     'zh-Hant',
