@@ -44,12 +44,16 @@ export class CellMemory {
       cell: read()
         .catch(() => null)
         .then(decoded => {
+          if (!decoded) {
+            this.held.delete(name);
+            return null;
+          }
           if (this.held.get(name) === held) {
-            held.size = (decoded?.size ?? 0) + OVERHEAD_BYTES;
+            held.size = decoded.size + OVERHEAD_BYTES;
             this.bytes += held.size;
             this.trim();
           }
-          return decoded?.cell ?? null;
+          return decoded.cell;
         }),
     };
     return held;

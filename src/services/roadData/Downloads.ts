@@ -20,7 +20,7 @@ const NEEDS: Need[] = ['car', 'asked', 'ahead', 'scenery'];
 const REPLY_TARGET_BYTES = 3_000_000;
 const FIRST_BATCH_CELLS = 4;
 const MAX_BATCH_CELLS: Record<Layer, number> = {
-  roads: 12,
+  roads: 16,
   places: 12,
   buildings: 16,
   major: 8,
@@ -28,6 +28,7 @@ const MAX_BATCH_CELLS: Record<Layer, number> = {
 };
 /** Below this, a request costs the server more than its bytes, so neighbours come along. */
 const RURAL_CELL_BYTES = 250_000;
+const REMOTE_CELL_BYTES = 40_000;
 /** A cell that is too much for the server is cut into quarters, then sixteenths. */
 const MAX_SPLITS = 2;
 
@@ -159,9 +160,10 @@ export class Downloads {
     const first = need === 'car' ? 1 : FIRST_BATCH_CELLS;
     const size = bytes === undefined ? first : REPLY_TARGET_BYTES / (bytes + 1);
     const isRural = layer === 'roads' && (bytes ?? Infinity) < RURAL_CELL_BYTES;
+    const side = (bytes ?? Infinity) < REMOTE_CELL_BYTES ? 4 : 2;
     const neighbours = (isRural ? wanted : [])
       .slice(0, MAX_BATCH_CELLS[layer])
-      .flatMap(key => blockOf(layer, key))
+      .flatMap(key => blockOf(layer, key, side))
       .filter(key => this.cache.fetchedAt(cellName(layer, key)) === undefined);
     const keys = [...new Set([...wanted, ...neighbours])].filter(isWhole);
     return {layer, keys: keys.slice(0, clamp(size, 1, MAX_BATCH_CELLS[layer]))};

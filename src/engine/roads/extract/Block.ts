@@ -96,6 +96,9 @@ export class Block {
         block.lonOffset = pbf.readVarint(true) / NANODEGREES_PER_UNIT;
       }
     }
+    if (!stringAt.length) {
+      throw new RangeError('A block has no string table.');
+    }
     return block;
   }
 

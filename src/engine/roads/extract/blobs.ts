@@ -8,6 +8,8 @@ import {ExtractError} from './ExtractError';
 /** The format's own limits. */
 const MAX_HEADER_BYTES = 64 * 1024;
 const MAX_BLOB_BYTES = 32 * 1024 * 1024;
+/** Fields 4 to 7 of a blob hold LZMA, bzip2, LZ4 and Zstandard. */
+const LAST_CODEC_FIELD = 7;
 const INFLATE_STEP_BYTES = 16 * 1024;
 const ADLER_MODULUS = 65521;
 /** The most bytes whose Adler sums stay small integers. */
@@ -27,7 +29,6 @@ export const bytesSource = (bytes: Uint8Array): ByteSource => ({
 });
 
 export interface BlobRange {
-  type: string;
   offset: number;
   length: number;
 }
@@ -63,13 +64,17 @@ async function blobAt(file: ByteSource, start: number): Promise<BlobRange> {
   }
   const {type, length} = parseHeader(await take(start + 4, headerLength));
   const offset = start + 4 + headerLength;
-  if (!(length > 0 && length <= MAX_BLOB_BYTES)) {
+  // No checksum guards the type, and skipping a block would lose roads unnoticed.
+  if (
+    type !== (start ? 'OSMData' : 'OSMHeader') ||
+    !(length > 0 && length <= MAX_BLOB_BYTES)
+  ) {
     throw new ExtractError('damaged');
   }
   if (offset + length > file.size) {
     throw new ExtractError('cutShort');
   }
-  return {type, offset, length};
+  return {offset, length};
 }
 
 /** Walks the file's block headers, so that a wrong or short file is refused before any work. */
@@ -147,8 +152,10 @@ export function* openBlob(blob: Uint8Array): Job<Uint8Array> {
       size = pbf.readVarint();
     } else if (field === 3) {
       packed = pbf.readBytes();
-    } else if (field <= 7) {
-      throw new ExtractError('unsupported');
+    } else {
+      throw new ExtractError(
+        field <= LAST_CODEC_FIELD ? 'unsupported' : 'damaged',
+      );
     }
   }
   if (!packed || size > MAX_BLOB_BYTES) {

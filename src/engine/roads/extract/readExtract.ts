@@ -95,11 +95,10 @@ export async function readExtract(
   if (file.size > MAX_EXTRACT_BYTES) {
     throw new ExtractError('tooLarge');
   }
-  const [first, ...rest] = await listBlobs(file);
+  const [first, ...blobs] = await listBlobs(file);
   const bytesOf = (blob: BlobRange): Promise<Uint8Array> =>
     file.read(blob.offset, blob.length);
   const header = await run(parsing(readHeader(await bytesOf(first))));
-  const blobs = rest.filter(blob => blob.type === 'OSMData');
 
   /** Nearly every file has its nodes first and its relations last. Null if this one has not. */
   async function readSorted(): Promise<Reading | null> {

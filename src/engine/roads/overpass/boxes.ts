@@ -36,8 +36,10 @@ export function quarters({south, west, north, east}: Box): Box[] {
   ];
 }
 
-/** The aligned block of two by two cells that a cell belongs to. */
-export function blockOf(layer: Layer, key: string): string[] {
-  const [row, column] = rowAndColumn(key).map(n => 2 * Math.floor(n / 2));
-  return [0, 1, 2, 3].map(i => keyOf(layer, row + (i >> 1), column + (i & 1)));
+/** The aligned square of `side` by `side` cells that a cell belongs to. */
+export function blockOf(layer: Layer, key: string, side: number): string[] {
+  const [row, column] = rowAndColumn(key).map(n => side * Math.floor(n / side));
+  return Array.from({length: side * side}, (_, i) =>
+    keyOf(layer, row + Math.floor(i / side), column + (i % side)),
+  );
 }

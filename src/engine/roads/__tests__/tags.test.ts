@@ -1,0 +1,121 @@
+import {NodeFlag, WayFlag} from '../cell';
+import {
+  nodeFlagsOf,
+  plainLimitKmh,
+  roadClassOf,
+  wayFlagsOf,
+} from '../tags/access';
+import {restrictionOf} from '../tags/restrictions';
+
+const parse = text =>
+  Object.fromEntries(
+    text
+      .split(' ')
+      .filter(Boolean)
+      .map(pair => pair.split('=')),
+  );
+const names = (flags, table) =>
+  Object.keys(table)
+    .filter(name => flags & table[name])
+    .join(' ');
+
+test.each([
+  ['', 'forward backward'],
+  ['oneway=yes', 'forward oneway'],
+  ['oneway=-1', 'backward oneway'],
+  ['oneway=no oneway:motor_vehicle=yes', 'forward oneway'],
+  ['oneway=alternating', 'forward backward'],
+  ['oneway=reversible', 'forward backward endsOnlyForward endsOnlyBackward'],
+  ['oneway:conditional=yes@(07:00-09:00)', 'forward backward endsOnlyBackward'],
+  ['highway=motorway', 'forward oneway'],
+  ['highway=motorway oneway=no', 'forward backward'],
+  ['highway=motorway_link', 'forward backward link'],
+  ['junction=circular', 'forward roundabout oneway'],
+  ['access=no', ''],
+  ['access=no motorcar=yes', 'forward backward'],
+  ['access=yes motor_vehicle=agricultural', ''],
+  [
+    'access=no motor_vehicle=psv;destination oneway=yes',
+    'forward endsOnlyForward oneway',
+  ],
+  ['motor_vehicle:backward=no', 'forward'],
+  ['vehicle:forward=destination', 'forward backward endsOnlyForward'],
+  ['service=emergency_access', ''],
+  ['service=parking_aisle', 'forward backward yard'],
+  ['toll=yes toll:backward=no', 'forward backward tollForward'],
+  ['toll=yes toll:motorcar=no tunnel=no', 'forward backward'],
+  ['tunnel=building_passage bridge=viaduct', 'forward backward tunnel bridge'],
+])('a road tagged "%s" is: %s', (tags, flags) => {
+  expect(
+    names(wayFlagsOf({highway: 'residential', ...parse(tags)}), WayFlag),
+  ).toBe(flags);
+});
+
+test.each([
+  ['barrier=bollard', 'blocked'],
+  ['barrier=bollard bollard=rising', ''],
+  ['barrier=bollard motor_vehicle=yes', ''],
+  ['barrier=kerb kerb=lowered', ''],
+  ['barrier=cattle_grid', ''],
+  ['barrier=lift_gate', 'gate'],
+  ['barrier=gate access=private', 'gate endsOnly'],
+  ['barrier=gate access=no', 'blocked'],
+  ['barrier=toll_booth', 'toll'],
+  ['highway=toll_gantry', 'toll'],
+  ['highway=crossing access=no', ''],
+])('a node tagged "%s" is: %s', (tags, flags) => {
+  expect(names(nodeFlagsOf(parse(tags)), NodeFlag)).toBe(flags);
+});
+
+test.each([
+  ['highway=road', true],
+  ['highway=footway', false],
+  ['highway=constructor', false],
+  ['highway=service area=yes', false],
+  ['route=ferry', false],
+  ['route=ferry access=yes', false],
+  ['route=ferry motor_vehicle=yes', true],
+  ['route=ferry motorcar=no vehicle=yes', false],
+])('"%s" is a road for cars: %s', (tags, isRoad) => {
+  expect(roadClassOf(parse(tags)) !== undefined).toBe(isRoad);
+});
+
+test('only a plain limit sets the travel speed', () => {
+  const limits = ['50', '30 mph', 'none', '50;70', '999', undefined];
+  expect(limits.map(maxspeed => plainLimitKmh({maxspeed}))).toEqual([
+    50, 48, 0, 0, 255, 0,
+  ]);
+});
+
+const FROM_VIA_TO = 'way:from node:via way:to';
+
+test.each([
+  ['restriction=no_left_turn', FROM_VIA_TO, 'no'],
+  ['restriction=only_straight_on', 'way:from way:via way:via way:to', 'only'],
+  [
+    'restriction=only_left_turn restriction:motorcar=no_u_turn',
+    FROM_VIA_TO,
+    'no',
+  ],
+  ['restriction:conditional=no_left_turn@(07:00-09:00)', FROM_VIA_TO, 'no'],
+  ['restriction=no_left_turn except=psv,taxi', FROM_VIA_TO, 'no'],
+  ['restriction=no_entry', `way:from ${FROM_VIA_TO}`, 'no'],
+  ['restriction=no_left_turn except=bus;motorcar', FROM_VIA_TO, undefined],
+  ['restriction=no_right_turn_on_red', FROM_VIA_TO, undefined],
+  ['restriction:hgv=no_left_turn', FROM_VIA_TO, undefined],
+  ['type=restriction:hgv restriction=no_left_turn', FROM_VIA_TO, undefined],
+  ['restriction=no_left_turn', 'way:from way:to', undefined],
+  ['restriction=no_left_turn', `way:from ${FROM_VIA_TO}`, undefined],
+])('restriction "%s" over %s binds cars as: %s', (tags, members, kind) => {
+  const restriction = restrictionOf({
+    id: 1,
+    tags: {type: 'restriction', ...parse(tags)},
+    members: members.split(' ').map((member, ref) => {
+      const [type, role] = member.split(':');
+      return {type, role, ref};
+    }),
+  });
+  expect(restriction ? (restriction.only ? 'only' : 'no') : undefined).toBe(
+    kind,
+  );
+});
