@@ -1,4 +1,3 @@
-import {OverpassStandIn} from '../testing/overpassStandIn';
 import {GOAL, START, tollTown} from '../testing/tollTown';
 import {expect, test} from './support/test';
 
@@ -6,16 +5,12 @@ const town = tollTown();
 const goal = town.at(GOAL);
 const LINK = `/share?text=geo:${goal.lat},${goal.lon}?q=${goal.lat},${goal.lon}(Harbour)`;
 
-let server;
-test.beforeAll(async () => {
-  server = await new OverpassStandIn(town).listen();
-});
-test.afterAll(() => server.close());
-
 test('acceptance 3: Start opens the paywall, and a test purchase begins navigation', async ({
   page,
   phone,
+  serve,
 }) => {
+  const server = await serve(town);
   await phone.moveTo(town.at(START));
   await phone.open(LINK, {settings: {roadServerUrl: server.url}});
   const routes = page
@@ -57,7 +52,9 @@ test('acceptance 3: Start opens the paywall, and a test purchase begins navigati
 test('a touch stops a shared place from starting by itself', async ({
   page,
   phone,
+  serve,
 }) => {
+  const server = await serve(town);
   await phone.moveTo(town.at(START));
   await phone.open(LINK, {pro: true, settings: {roadServerUrl: server.url}});
   await expect(page.getByRole('button', {name: /Start in/})).toBeVisible();

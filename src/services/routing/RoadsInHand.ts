@@ -1,15 +1,22 @@
+import type {Job} from '@/engine/jobs/job';
 import type {RoadCell} from '@/engine/roads/cell';
 import type {ServiceFailure} from '@/services/ServiceError';
 import type {Loaded, RoadData} from '@/services/roadData/RoadData';
+import {pacedRunner} from '@/services/roadData/pacedRunner';
 
 /** Optional cells are read until the graph has this many edges, which bounds its time and memory. */
 const EDGE_BUDGET = 150_000;
-const KEYS_PER_READ = 24;
+const KEYS_PER_READ = 8;
+
+function* pause(): Job<void> {}
 
 /** The cells gathered for one trip, and which keys they account for. */
 export class RoadsInHand {
   /** Goes up whenever the cells change. */
   version = 0;
+  /** For the trip's jobs, which follow each other and its reads without a break. */
+  readonly run = pacedRunner();
+  private edges = 0;
   private readonly held = new Map<string, RoadCell>();
   private readonly covered = new Set<string>();
 
@@ -23,9 +30,22 @@ export class RoadsInHand {
     return keys.every(key => this.covered.has(layer + key));
   }
 
-  async read(layer: RoadCell['layer'], keys: string[]): Promise<void> {
+  /** Reads stored cells in the order given. */
+  async read(
+    layer: RoadCell['layer'],
+    keys: string[],
+    edgeBudget = Infinity,
+  ): Promise<void> {
     const wanted = keys.filter(key => !this.covered.has(layer + key));
-    this.add(layer, wanted, await this.roadData.stored(layer, wanted));
+    for (
+      let i = 0;
+      i < wanted.length && this.edges < edgeBudget;
+      i += KEYS_PER_READ
+    ) {
+      const some = wanted.slice(i, i + KEYS_PER_READ);
+      this.add(layer, some, await this.roadData.stored(layer, some));
+      await this.run(pause());
+    }
   }
 
   /** Also completes the cells at an imported area's edge. Resolves to why some are still missing. */
@@ -38,16 +58,9 @@ export class RoadsInHand {
     return loaded.missing.length ? (loaded.failure ?? 'refused') : null;
   }
 
-  /** Reads stored streets in the order given, as far as the budget goes. */
-  async readWhileRoom(keys: string[]): Promise<void> {
-    for (let i = 0; i < keys.length && this.hasRoom(); i += KEYS_PER_READ) {
-      await this.read('roads', keys.slice(i, i + KEYS_PER_READ));
-    }
-  }
-
-  private hasRoom(): boolean {
-    const edges = this.cells.reduce((sum, cell) => sum + cell.edgeTo.length, 0);
-    return edges < EDGE_BUDGET;
+  /** Reads stored streets as far as the budget goes. */
+  readWhileRoom(keys: string[]): Promise<void> {
+    return this.read('roads', keys, EDGE_BUDGET);
   }
 
   private add(
@@ -57,7 +70,9 @@ export class RoadsInHand {
   ): void {
     for (const cell of cells) {
       const place = `${layer} ${cell.datum} ${cell.key}`;
-      if (this.held.get(place) !== cell) {
+      const before = this.held.get(place);
+      if (before !== cell) {
+        this.edges += cell.edgeTo.length - (before?.edgeTo.length ?? 0);
         this.held.set(place, cell);
         this.version++;
       }

@@ -4,7 +4,6 @@ import {keysAround} from '@/engine/roads/grid';
 import {type TimedPath, findPaths} from '@/engine/routing';
 import {type TripArea, WIDTHS, type Width} from '@/engine/routing/TripArea';
 import type {ServiceFailure} from '@/services/ServiceError';
-import {runJob} from '@/services/jobs/runJob';
 
 import type {RoadsInHand} from './RoadsInHand';
 import type {RouteRequest} from './RoutingService';
@@ -45,7 +44,7 @@ export class TripPlanner {
     return (
       !!best &&
       ((!!quick && this.area.isDirect(best, width)) ||
-        (await this.hasSeenAllShorter(best)))
+        (await this.hasSeenAllShorter()))
     );
   }
 
@@ -60,8 +59,7 @@ export class TripPlanner {
       }
       if (
         best &&
-        (this.area.isDirect(best, width) ||
-          (await this.hasSeenAllShorter(best)))
+        (this.area.isDirect(best, width) || (await this.hasSeenAllShorter()))
       ) {
         return;
       }
@@ -71,16 +69,17 @@ export class TripPlanner {
   private async gather(width: Width, mayDownload: boolean): Promise<void> {
     const {area, roads} = this;
     const obtain = async (layer: RoadCell['layer'], keys: string[]) => {
+      await roads.read(layer, keys);
       if (mayDownload && !this.failure) {
         this.failure = await roads.download(layer, keys);
-      } else {
-        await roads.read(layer, keys);
       }
       return roads.covers(layer, keys);
     };
     const hasMajor = await obtain('major', area.majorKeys(width));
     const major = roads.cells.filter(({layer}) => layer === 'major');
-    const keys = await runJob(area.roadKeys(width, major));
+    const corridor = await roads.run(area.roadKeys(width, major));
+    const useful = await this.keysOfShorter();
+    const keys = corridor.filter(key => !useful || useful.has(key));
     this.hasGaps = !(await obtain('roads', keys)) || !hasMajor;
     if (!area.isLong) {
       await this.readStoredStreets(width);
@@ -90,7 +89,7 @@ export class TripPlanner {
   private async readStoredStreets(width: Width): Promise<void> {
     const {area, roads} = this;
     await roads.readWhileRoom(
-      await runJob(area.keysWithin(area.storedReachM(width))),
+      await roads.run(area.keysWithin(area.storedReachM(width))),
     );
   }
 
@@ -104,20 +103,27 @@ export class TripPlanner {
     if (hasEnds && version > this.solvedOn) {
       this.solvedOn = version;
       const graph = await this.graphOf(cells);
-      const paths = await runJob(findPaths(graph, from, to, this.request));
+      const paths = await this.roads.run(
+        findPaths(graph, from, to, this.request),
+      );
       this.plan = paths.length ? {graph, paths} : this.plan;
     }
     return this.plan?.paths[0];
   }
 
-  /** Every cell that a route no longer than this one could touch is in hand. */
-  private async hasSeenAllShorter(best: TimedPath): Promise<boolean> {
+  /** The cells that a route no longer than the best could touch; null where a longer one may be better. */
+  private async keysOfShorter(): Promise<Set<string> | null> {
     const {area, roads} = this;
+    const best = this.plan?.paths[0];
+    if (!best || best.isMakeshift || area.isLong) {
+      return null;
+    }
     const reachM = Math.max(best.lengthM, area.straightM);
-    return (
-      !best.isMakeshift &&
-      !area.isLong &&
-      roads.covers('roads', await runJob(area.keysWithin(reachM)))
-    );
+    return new Set(await roads.run(area.keysWithin(reachM)));
+  }
+
+  private async hasSeenAllShorter(): Promise<boolean> {
+    const keys = await this.keysOfShorter();
+    return !!keys && this.roads.covers('roads', [...keys]);
   }
 }
