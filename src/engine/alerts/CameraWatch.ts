@@ -10,7 +10,7 @@ import type {Stretch} from '@/engine/matching/roadAhead';
 import {camerasAllowedAt} from './cameraLaw';
 
 export const CAMERA_AHEAD_M = 500;
-export const CAMERA_CONE_DEG = 30;
+const CAMERA_CONE_DEG = 30;
 /** A camera stands on its road or up to this far beside it. */
 const BESIDE_ROAD_M = 25;
 /** It belongs to another road that is nearer to it by more than this. */

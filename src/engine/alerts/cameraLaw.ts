@@ -3,7 +3,7 @@ import {travel} from '@/engine/geo/measure';
 import {countryAt} from '@/engine/geo/region';
 
 /** Countries that forbid or restrict speed camera warnings. */
-export const CAMERA_BAN_LIST: readonly string[] = [
+const CAMERA_BAN_LIST: readonly string[] = [
   'BA',
   'CH',
   'CY',
@@ -15,7 +15,7 @@ export const CAMERA_BAN_LIST: readonly string[] = [
 ];
 
 /** The bundled borders are up to several hundred metres out. */
-export const CAMERA_BAN_MARGIN_M = 1000;
+const CAMERA_BAN_MARGIN_M = 1000;
 const PROBES = 16;
 
 /** Overseas departments have codes of their own, and France's road law. */

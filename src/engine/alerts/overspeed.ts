@@ -1,7 +1,7 @@
 import {limitKmh} from '@/engine/limits/limitValue';
 import type {SpeedLimit} from '@/models/SpeedLimit';
 
-export const OVERSPEED_AFTER_S = 2;
+const OVERSPEED_AFTER_S = 2;
 /** With no sign for this long, the next limit is a new road and a new episode. */
 const FORGET_AFTER_S = 30;
 /** Speeds pass through metres a second, and must not exceed a limit by rounding error. */

@@ -121,7 +121,7 @@ export class DriveEngine {
       effects.push({type: 'tone', tone: 'camera'});
       guidance.announce({kind: 'camera', limit: camera.limit});
     }
-    effects.push(...guidance.update(steadyCar, steadyAt));
+    effects.push(...guidance.update(steadyCar, steadyAt, tracker));
     const load = car && this.cells.update(car);
 
     const {trip} = this.trips;

@@ -4,7 +4,7 @@ import type {SpeedLimit} from '@/models/SpeedLimit';
 
 import {isSameLimit} from './limitValue';
 
-export const NEXT_LIMIT_WITHIN_M = 300;
+const NEXT_LIMIT_WITHIN_M = 300;
 
 export interface NextLimit {
   limit: SpeedLimit;

@@ -21,7 +21,7 @@ import type {Observation} from './evidence';
 import type {Neighbourhood} from './neighbourhood';
 
 /** One missing fix is no gap. */
-export const ESTIMATE_AFTER_S = 2;
+const ESTIMATE_AFTER_S = 2;
 /** Up to this long, the speeds at a gap's two ends tell what happened in it. */
 const SHORT_GAP_S = 8;
 /** A car in a queue moves this far, in accuracies, without ever showing a speed. */

@@ -9,9 +9,9 @@ import type {Neighbourhood} from './neighbourhood';
 import {onwardFrom} from './roadAhead';
 
 /** How long the last speed is believed: under a mapped roof, on a mapped open road, and with no map. */
-export const ESTIMATE_IN_TUNNEL_S = 10 * 60;
-export const ESTIMATE_IN_THE_OPEN_S = 30;
-export const ESTIMATE_UNMAPPED_S = 120;
+const ESTIMATE_IN_TUNNEL_S = 10 * 60;
+const ESTIMATE_IN_THE_OPEN_S = 30;
+const ESTIMATE_UNMAPPED_S = 120;
 /** A car this slow is more likely parking than entering a tunnel. */
 const CRAWL_MS = 2.5;
 const TOWN_MS = 12;

@@ -71,7 +71,7 @@ export function advance(
 const density = (z: number): number => 0.3989423 * Math.exp(-0.5 * z * z);
 
 /** The normal distribution function, by Abramowitz and Stegun's 26.2.17. */
-export function normalBelow(z: number): number {
+function normalBelow(z: number): number {
   const t = 1 / (1 + 0.2316419 * Math.abs(z));
   const tail =
     density(z) *

@@ -2,7 +2,7 @@ import type {Wgs84} from '@/engine/geo/coordinate';
 import {bearingDeg, distanceM, travel, wrapDeg} from '@/engine/geo/measure';
 import type {Fix} from '@/models/Fix';
 
-import {MAX_ACCELERATION_MS2, accuracyOf} from './FixGate';
+import {MAX_ACCELERATION_MS2, MAX_SPEED_MS, accuracyOf} from './FixGate';
 
 /** A parked receiver reports up to this speed, and more as its accuracy worsens. */
 const STANDSTILL_MS = 0.5;
@@ -137,10 +137,12 @@ export class MotionMeter {
     // No car changes speed so fast: the position has slipped, unless the step before was alike.
     const priorMs = earlier[1] ? speedBetween(earlier[1], earlier[0]) : null;
     const reachMs = (MAX_ACCELERATION_MS2 / 2) * ((fix.at - from.at) / 1000);
-    const vouched = [this.speedMs ?? priorMs ?? speedMs, priorMs].some(
+    // Fixes that come seldom have no step before them, and a slip matters less.
+    const seldom = fix.at - earlier[0].at >= WINDOW_MS / 2;
+    const vouched = [this.speedMs ?? (seldom ? speedMs : null), priorMs].some(
       witness => witness !== null && Math.abs(witness - speedMs) <= reachMs,
     );
-    return vouched
+    return vouched && speedMs <= MAX_SPEED_MS
       ? {speedMs, headingDeg: bearingDeg(from, fix)}
       : {speedMs: this.speedMs, headingDeg: null};
   }

@@ -4,7 +4,7 @@ import {KMH_PER_MS} from '@/engine/geo/units';
 export const MAX_ACCURACY_M = 50;
 export const SPEED_EXPIRES_S = 3;
 /** Ticks are a second apart, so GPS has taken over within 3 s of the last sample. */
-export const ECU_EXPIRES_S = 2;
+const ECU_EXPIRES_S = 2;
 const MAX_ECU_KMH = 255;
 
 interface Reading {

@@ -108,6 +108,20 @@ describe.each<[string, (fix: Fix) => Fix]>([
   });
 });
 
+test('a cold receiver that corrects its first fix shows no speed', async () => {
+  const drive = await driveOn(NOWHERE, EAST, {
+    kmh: 50,
+    fromRest: true,
+    stops: [{atM: 0, seconds: 30}],
+    tamper: (fix, second) => ({
+      ...fix,
+      speedMs: null,
+      lat: fix.lat + (second ? 0 : 0.0004),
+    }),
+  });
+  expect(speeds(drive.slice(0, 29))).toEqual([null, 0]);
+});
+
 test('a parked phone that jumps 40 m shows no speed', async () => {
   const drive = await driveOn(NOWHERE, EAST, {
     kmh: 50,
