@@ -19,19 +19,23 @@ test.beforeAll(async () => {
 });
 test.afterAll(() => junction.close());
 
-const openApp = phone =>
-  phone.open('/', {
+async function openApp(phone) {
+  await phone.moveTo(junction.approach[0]);
+  await phone.open('/', {
     pro: true,
     clock: true,
     settings: {roadServerUrl: junction.url},
   });
+}
 
 async function driveUpToJunction(phone, calibration) {
   const {page} = phone;
   await storeProfile(page, calibration);
-  await phone.moveTo(junction.approach[0]);
   await page.goto(junction.link);
-  await expect(page.getByTestId('hud-turn')).toBeVisible();
+  await expect(async () => {
+    await phone.moveTo({...junction.approach[0], speedMs: 0});
+    await expect(page.getByTestId('hud-turn')).toBeVisible({timeout: 700});
+  }).toPass();
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
   await phone.drive(junction.approach.slice(1));
 }
@@ -82,7 +86,6 @@ test('on the glass: the reflection is upright, with left still left, however the
   phone,
 }) => {
   await openApp(phone);
-  await phone.moveTo(junction.approach[0]);
   for (const [orientation, mirrorAxis, screen, top] of [
     ['landscape', 'vertical', SIDEWAYS, 'forward'],
     ['landscape', 'horizontal', SIDEWAYS, 'at the driver'],

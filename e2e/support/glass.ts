@@ -49,14 +49,15 @@ export const profile = (fields: Partial<CarProfile>) => ({
   ...fields,
 });
 
-/** Saves the car's profile and closes the app. */
-export async function storeProfile(page: Page, fields: Partial<CarProfile>) {
-  await page.evaluate(
-    record => localStorage.setItem('hud\\profile/default', record),
+/** For the next start, which may then be at the same address. */
+export const storeProfile = (page: Page, fields: Partial<CarProfile>) =>
+  page.evaluate(
+    record => {
+      localStorage.setItem('hud\\profile/default', record);
+      history.replaceState(null, '', '/');
+    },
     JSON.stringify({format: STORED_FORMAT, value: profile(fields)}),
   );
-  await page.goto('about:blank');
-}
 
 /** Holds the phone at an angle from flat, reporting five times a second. */
 export async function hold(phone: Phone, tiltDeg: number, seconds: number) {

@@ -15,7 +15,9 @@ const storedProfilesAtom = storedItemsAtom('profile/', carProfileSchema);
 /** The saved profiles, oldest first. Empty until the windshield is set up. */
 export const profilesAtom = atom(get =>
   [...get(storedProfilesAtom)].sort(
-    (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt),
+    (a, b) =>
+      Date.parse(a.createdAt) - Date.parse(b.createdAt) ||
+      a.id.localeCompare(b.id),
   ),
 );
 

@@ -1,4 +1,5 @@
 import {useAtomValue} from 'jotai';
+import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
 
 import {paletteAtom} from '@/atoms/glass';
@@ -9,15 +10,15 @@ import {classes} from '@/components/classes';
 /** An outlined button for the HUD's black ground. It is never mirrored. */
 export function GlassButton({
   title,
-  label = title,
+  icon: Icon,
   selected,
   large = false,
   className,
   onPress,
 }: {
   title: string;
-  /** For a title that is only a symbol. */
-  label?: string;
+  /** Shows in place of the title. */
+  icon?: LucideIcon;
   /** Makes it one choice of several. */
   selected?: boolean;
   large?: boolean;
@@ -27,7 +28,7 @@ export function GlassButton({
   const {main, soft, faint} = useAtomValue(paletteAtom);
   return (
     <Tappable
-      label={label}
+      label={title}
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
       onPress={onPress}
@@ -37,12 +38,16 @@ export function GlassButton({
         className,
       )}
       style={{borderColor: selected === false ? faint : main}}>
-      <Label
-        weight="bold"
-        className={classes('text-center', large ? 'text-xl' : 'text-[15px]')}
-        style={{color: selected === false ? soft : main}}>
-        {title}
-      </Label>
+      {Icon ? (
+        <Icon size={32} color={main} />
+      ) : (
+        <Label
+          weight="bold"
+          className={classes('text-center', large ? 'text-xl' : 'text-[15px]')}
+          style={{color: selected === false ? soft : main}}>
+          {title}
+        </Label>
+      )}
     </Tappable>
   );
 }

@@ -1,14 +1,24 @@
 import type {Box, Size} from './box';
 
-/** A plan of boxes in design units. Boxes cannot overlap, whatever room it is given. */
-export type Plan<Name extends string> = Size & {
+/** A plan of boxes in design units. Whatever room it is given, only a backdrop overlaps anything. */
+export interface Plan<Name extends string> extends Size {
+  /** Null for empty room, and for a group with no backdrop. */
+  name: Name | null;
   /** Its share of the spare room along its parent's direction. */
   grow: number;
-} & ({name: Name | null} | {across: boolean; parts: Plan<Name>[]});
+  across: boolean;
+  parts: Plan<Name>[];
+}
 
 type Part<Name extends string> = Plan<Name> | false;
 
 const GAP = 4;
+
+export const space = (
+  width: number,
+  height: number,
+  grow = 0,
+): Plan<never> => ({name: null, width, height, grow, across: false, parts: []});
 
 /** It is at least this large, and fills its parent crosswise. */
 export const slot = <Name extends string>(
@@ -16,13 +26,7 @@ export const slot = <Name extends string>(
   width: number,
   height: number,
   grow = 0,
-): Plan<Name> => ({name, width, height, grow});
-
-export const space = (
-  width: number,
-  height: number,
-  grow = 0,
-): Plan<never> => ({name: null, width, height, grow});
+): Plan<Name> => ({...space(width, height, grow), name});
 
 function group<Name extends string>(
   across: boolean,
@@ -37,7 +41,14 @@ function group<Name extends string>(
       : Math.max(...sizes);
   };
   const width = extent('width', across);
-  return {across, parts, grow, width, height: extent('height', !across)};
+  return {
+    name: null,
+    across,
+    parts,
+    grow,
+    width,
+    height: extent('height', !across),
+  };
 }
 
 export const row = <Name extends string>(
@@ -50,6 +61,12 @@ export const column = <Name extends string>(
   grow = 0,
 ): Plan<Name> => group(false, parts, grow);
 
+/** Gives the whole of a group's room a name too, for something drawn behind its parts. */
+export const withBackdrop = <Name extends string>(
+  name: Name,
+  plan: Plan<Name>,
+): Plan<Name> => ({...plan, name});
+
 export const scaleToFit = (plan: Size, room: Size): number =>
   Math.min(room.width / plan.width, room.height / plan.height);
 
@@ -60,11 +77,8 @@ export function arrange<Name extends string>(
   scale: number,
 ): Partial<Record<Name, Box>> {
   const boxes: Partial<Record<Name, Box>> = {};
-  if ('name' in plan) {
-    if (plan.name !== null) {
-      boxes[plan.name] = room;
-    }
-    return boxes;
+  if (plan.name !== null) {
+    boxes[plan.name] = room;
   }
   const [start, side] = plan.across
     ? (['x', 'width'] as const)

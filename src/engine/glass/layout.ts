@@ -1,7 +1,16 @@
 import type {Settings} from '@/models/Settings';
 
 import type {Box, Size} from './box';
-import {type Plan, arrange, column, row, scaleToFit, slot, space} from './grid';
+import {
+  type Plan,
+  arrange,
+  column,
+  row,
+  scaleToFit,
+  slot,
+  space,
+  withBackdrop,
+} from './grid';
 
 export type Slot =
   | 'speed'
@@ -37,10 +46,11 @@ type HudPlan = Plan<Slot>;
 
 /** A later plan must draw this much larger to displace an earlier one. */
 const WORTH_REFLOWING = 1.06;
-const LEAST_MAP_HEIGHT = 56;
+const LEAST_MAP_HEIGHT = 96;
 
 // Design units are points on a 390 × 844 phone, where these sizes meet the
 // 16 arc-minutes that time-critical figures need.
+const filler = space(0, 0, 1);
 const corner = space(84, 28);
 export const SPEED_SIZE = {width: 254, height: 190};
 const speed = (grow: number): HudPlan =>
@@ -53,11 +63,16 @@ const eta = slot('eta', 200, 26);
 const message = slot('message', 200, 40);
 const credit = slot('credit', 150, 12);
 const lanes = slot('lanes', 250, 62);
-const then = slot('then', 110, 38);
+const then = slot('then', 104, 38);
 const countdown = slot('countdown', 190, 68);
 const street = slot('street', 190, 64);
-const map = (width: number, height: number): HudPlan =>
-  slot('map', width, height, 4);
+
+/** The map fades at its edges, so readouts that seldom show can lie over them. */
+const map = (
+  height: number,
+  far: HudPlan,
+  near: HudPlan | false = false,
+): HudPlan => withBackdrop('map', column([far, space(0, height, 1), near], 4));
 
 const topLine = row([bearings, corner]);
 const signs = row([limit, column([camera, nextLimit], 1)]);
@@ -66,11 +81,7 @@ const turnBeside = row([
   slot('turn', 128, 128),
   column([countdown, street], 1),
 ]);
-const turnAbove = (grow: number): HudPlan[] => [
-  slot('turn', 190, 116, grow),
-  countdown,
-  street,
-];
+const turnAbove: HudPlan[] = [slot('turn', 190, 116, 1), countdown, street];
 const gaugeLine = ({gauges}: Contents): HudPlan | false =>
   gauges && row([slot('rpm', 120, 22, 1), slot('engine', 124, 22)]);
 
@@ -80,107 +91,102 @@ function everythingGuided(contents: Contents): HudPlan[] {
     [{...bearings, grow: 0}, speed(1), signs],
     contents.map ? 0.4 : 4,
   );
-  return [
-    row([
-      speedColumn,
-      column([eta, gauges, message, map(250, 100), lanes], 4),
-      column([row([space(0, 0, 1), corner]), ...turnAbove(1), then, credit], 1),
-    ]),
-    column([
-      topLine,
-      turnBeside,
-      row([space(128, 0), {...then, grow: 1}]),
-      {...lanes, height: 70},
-      message,
-      // With the map off, the digits take its room.
-      ...(contents.map
-        ? [
-            map(250, 90),
-            row([{...nextLimit, height: 44}, space(0, 0, 1), camera]),
-            row([column([limit]), speed(1)]),
-          ]
-        : [speed(1), row([space(20, 0), {...signs, grow: 1}, space(80, 0)])]),
-      gauges,
-      eta,
-      credit,
-    ]),
-    row([
-      speedColumn,
-      column(
-        [
-          row([{...eta, grow: 1}, corner]),
-          turnBeside,
-          gauges,
-          row([column([then, message]), map(100, 60)], 1),
-          lanes,
-          credit,
-        ],
-        1,
-      ),
-    ]),
-    column([
-      topLine,
-      ...turnAbove(1),
-      then,
-      lanes,
-      message,
-      map(250, 0),
-      signs,
-      speed(1),
-      gauges,
-      eta,
-      credit,
-    ]),
-  ];
+  const messageAndThen = row([{...message, grow: 1}, then]);
+  const aheadLine = row([{...nextLimit, height: 44}, filler, camera]);
+  const wide = row([
+    speedColumn,
+    column([eta, gauges, map(100, message), lanes], 4),
+    column([row([filler, corner]), ...turnAbove, then, credit], 1),
+  ]);
+  const tall = column([
+    topLine,
+    turnBeside,
+    {...lanes, height: 70},
+    // With the map off, the digits take its room.
+    ...(contents.map
+      ? [map(90, messageAndThen, aheadLine), row([column([limit]), speed(1)])]
+      : [
+          messageAndThen,
+          speed(1),
+          row([space(20, 0), {...signs, grow: 1}, space(80, 0)]),
+        ]),
+    gauges,
+    eta,
+    credit,
+  ]);
+  const compact = row([
+    speedColumn,
+    column(
+      [
+        row([{...eta, grow: 1}, corner]),
+        gauges,
+        row([space(2, 0), {...turnBeside, grow: 1}]),
+        map(20, messageAndThen),
+        lanes,
+        credit,
+      ],
+      1,
+    ),
+  ]);
+  const narrow = column([
+    topLine,
+    ...turnAbove,
+    then,
+    lanes,
+    map(0, message),
+    signs,
+    speed(1),
+    gauges,
+    eta,
+    credit,
+  ]);
+  return [wide, tall, compact, narrow];
 }
 
 function guidanceOnly(contents: Contents): HudPlan[] {
-  const middle = [message, map(250, contents.map ? 110 : 0), lanes];
+  const road = map(contents.map ? 110 : 0, message);
   return [
     row([
-      column([...turnAbove(1), then], 1),
-      column([row([{...eta, grow: 1}, corner]), ...middle, credit], 3),
+      column([...turnAbove, then], 1),
+      column([row([{...eta, grow: 1}, corner]), road, lanes, credit], 3),
     ]),
-    column([topLine, ...turnAbove(1), then, ...middle, eta, credit]),
+    column([topLine, ...turnAbove, then, lanes, road, eta, credit]),
   ];
 }
 
 function speedFirst(contents: Contents): HudPlan[] {
   const {limits, gauges, map: mapped} = contents;
-  const rpm = gauges && slot('rpm', 160, 28, 2);
-  const engine = gauges && slot('engine', 96, 60);
-  const trip = slot('trip', 250, 56);
-  const stacked = (middle: (HudPlan | false)[]): HudPlan =>
+  // An empty corner to the left keeps the message centred.
+  const top = row([
+    gauges ? slot('rpm', 160, 28, 2) : corner,
+    {...message, height: 32, grow: 1},
+    corner,
+  ]);
+  const middle = row(
+    [
+      limits && signColumn,
+      slot('speed', 290, 220, mapped ? 1 : 4),
+      mapped && slot('map', 180, 140, 4),
+      column([slot('bearings', 96, 76), gauges && slot('engine', 96, 60)]),
+    ],
+    1,
+  );
+  return [
+    column([top, middle, slot('trip', 340, 56), credit]),
     column([
       topLine,
       gaugeLine(contents),
-      message,
-      mapped && map(250, 140),
-      ...middle,
-      slot('trip', 250, 112),
-      credit,
-    ]);
-  return [
-    column([
-      row([rpm || corner, {...message, height: 28, grow: 1}, corner]),
-      row(
-        [
-          limits ? signColumn : !mapped && space(96, 0),
-          slot('speed', 290, 224, mapped ? 1 : 4),
-          mapped && map(180, 140),
-          column([slot('bearings', 96, 76), engine]),
-        ],
-        1,
-      ),
-      trip,
+      mapped ? map(120, message) : message,
+      speed(3),
+      limits && signs,
+      slot('trip', 250, 100),
       credit,
     ]),
-    stacked([speed(3), limits && signs]),
   ];
 }
 
-const mapOnly: HudPlan[] = [
-  column([topLine, message, map(340, 200), slot('trip', 340, 56), credit]),
+const mapOnly = [
+  column([topLine, map(200, message), slot('trip', 340, 56), credit]),
 ];
 
 function plansFor(contents: Contents): HudPlan[] {
@@ -192,13 +198,6 @@ function plansFor(contents: Contents): HudPlan[] {
     case 'everything':
       return (contents.guided ? everythingGuided : speedFirst)(contents);
   }
-}
-
-/** The map's far edge fades out, so it can run on behind a message just above it. */
-function behind(room: Box, above: Box | undefined): Box {
-  return above && above.x === room.x && above.y < room.y
-    ? {...room, y: above.y, height: room.y + room.height - above.y}
-    : room;
 }
 
 /** Reflows first, to the plan that suits the canvas's shape, and only then shrinks. */
@@ -215,6 +214,6 @@ export function layOut(canvas: Size, contents: Contents): Layout {
     scale,
   );
   return contents.map && room && room.height >= LEAST_MAP_HEIGHT * scale
-    ? {...readouts, map: behind(room, readouts.message)}
+    ? {...readouts, map: room}
     : readouts;
 }

@@ -33,7 +33,7 @@ export const DISTINCT = 20;
 export const NOTICEABLE = 12;
 
 /** In order of preference. */
-const WARNINGS = [SIGN_RED, SIGN_WHITE, '#4dd8ff', '#fff23d'];
+const WARNINGS = [SIGN_RED, SIGN_WHITE, '#4dd8ff', '#fff23d', '#6b7dff'];
 const CAUTIONS = ['#ffb81f', '#ff9214', '#4dd8ff', SIGN_WHITE];
 
 export interface Palette {

@@ -37,7 +37,7 @@ export interface Projection {
  */
 export type Presentation = 'upright' | 'mirrored' | 'turned';
 
-export const viewOn = (
+export const mirroringOn = (
   screen: Size,
   {orientation}: Calibration,
 ): Presentation =>

@@ -1,3 +1,5 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, useWindowDimensions} from 'react-native';
@@ -7,7 +9,7 @@ import {useGlassMode} from '@/components/glass/useGlassMode';
 import {useRoom} from '@/components/glass/useRoom';
 import {useSafePadding} from '@/components/glass/useSafePadding';
 import {clamp} from '@/engine/geo/measure';
-import {project, viewOn} from '@/engine/glass/projection';
+import {mirroringOn, project} from '@/engine/glass/projection';
 import {useFormat} from '@/hooks/useFormat';
 
 import {ADJUSTMENTS, OPTICAL, type Setup, flipped} from '../adjustments';
@@ -46,7 +48,7 @@ export function OnGlass({
         className="flex-1 justify-between overflow-hidden p-4"
         onLayout={onLayout}>
         <TestPattern
-          projection={project(room, setup, viewOn(screen, setup))}
+          projection={project(room, setup, mirroringOn(screen, setup))}
           caption={`${name} ${read(setup[field], format)}`}
         />
         <View className="flex-row flex-wrap justify-between gap-2">
@@ -73,17 +75,15 @@ export function OnGlass({
         </View>
         <View className="flex-row justify-between">
           <GlassButton
-            large
-            title="−"
-            label={t('common:less', {name})}
-            className="h-20 w-28"
+            icon={Minus}
+            title={t('common:less', {name})}
+            className="h-16 w-28"
             onPress={() => step(-1)}
           />
           <GlassButton
-            large
-            title="+"
-            label={t('common:more', {name})}
-            className="h-20 w-28"
+            icon={Plus}
+            title={t('common:more', {name})}
+            className="h-16 w-28"
             onPress={() => step(1)}
           />
         </View>

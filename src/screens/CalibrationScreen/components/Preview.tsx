@@ -2,14 +2,14 @@ import type {ReactElement} from 'react';
 import {View, useWindowDimensions} from 'react-native';
 
 import {useRoom} from '@/components/glass/useRoom';
-import {project} from '@/engine/glass/projection';
+import {EDGE_MARGIN, project} from '@/engine/glass/projection';
 
 import type {Setup} from '../adjustments';
 import {TestPattern} from './TestPattern';
 
 const TALLEST = 190;
 const SHARE_OF_SCREEN = 0.23;
-const PHONE_ASPECT = 2;
+const PHONE_ASPECT = 2.2;
 
 /** The phone's screen in small, as it will lie on the dashboard. */
 export function Preview({setup}: {setup: Setup}): ReactElement {
@@ -21,7 +21,7 @@ export function Preview({setup}: {setup: Setup}): ReactElement {
       width,
       setup.orientation === 'landscape'
         ? height * PHONE_ASPECT
-        : height / PHONE_ASPECT + 20,
+        : height / PHONE_ASPECT + 2 * EDGE_MARGIN,
     ),
     height,
   };

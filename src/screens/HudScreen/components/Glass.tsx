@@ -7,7 +7,7 @@ import {drivePlanAtom, locationAccessAtom} from '@/atoms/drive';
 import {activeProfileAtom} from '@/atoms/profiles';
 import {GlassSurface} from '@/components/glass/GlassSurface';
 import {useRoom} from '@/components/glass/useRoom';
-import {freeCorner, project, viewOn} from '@/engine/glass/projection';
+import {freeCorner, mirroringOn, project} from '@/engine/glass/projection';
 import type {LocationAccess} from '@/services/location/LocationService';
 
 import {usePixelShift} from '../hooks/usePixelShift';
@@ -43,10 +43,13 @@ export function Glass({
   const profile = useAtomValue(activeProfileAtom);
   const access = useReading(readAccess);
   const nudge = usePixelShift();
+  // The demo is watched in the hand, so it fits the screen whichever way that is.
+  const isDemo = useAtomValue(drivePlanAtom)?.kind === 'demo';
+  const mirroring = isDemo ? 'mirrored' : mirroringOn(screen, profile);
   const projection = project(
     room,
     profile,
-    mirrored && access === 'granted' ? viewOn(screen, profile) : 'upright',
+    mirrored && access === 'granted' ? mirroring : 'upright',
   );
   const longPress = useMemo(
     () =>

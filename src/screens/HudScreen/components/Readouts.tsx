@@ -32,6 +32,7 @@ import {Speed} from '../readouts/Speed';
 import {Street} from '../readouts/Street';
 import {Then} from '../readouts/Then';
 import {TripComputer} from '../readouts/TripComputer';
+import {Dark} from './Dark';
 
 /** From back to front. */
 const READOUTS: Record<Slot, ComponentType<Size>> = {
@@ -89,7 +90,7 @@ export const Readouts = memo(function Readouts(canvas: Size): ReactElement {
                 alignItems: 'center',
                 justifyContent: 'center',
               }}>
-              <ErrorBoundary fallback={null}>
+              <ErrorBoundary FallbackComponent={Dark}>
                 <Content width={box.width} height={box.height} />
               </ErrorBoundary>
             </View>
