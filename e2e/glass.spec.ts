@@ -5,26 +5,22 @@ import {OFFSET_Y, STRETCH, TILT_DEG} from '@/models/CarProfile';
 import {SIDEWAYS} from './support/Phone';
 import {
   LONG_NAME,
+  busyJunction,
   layoutFaults,
-  serveBusyJunction,
   storeProfile,
 } from './support/glass';
 import {expect, test} from './support/test';
 
 const LENGTHWISE = {width: 390, height: 844};
 
-let junction;
-test.beforeAll(async () => {
-  junction = await serveBusyJunction();
-});
-test.afterAll(() => junction.close());
+const junction = busyJunction();
 
-async function openApp(phone) {
+async function openApp(phone, serve) {
   await phone.moveTo(junction.approach[0]);
   await phone.open('/', {
     pro: true,
     clock: true,
-    settings: {roadServerUrl: junction.url},
+    settings: {roadServerUrl: (await serve(junction.map)).url},
   });
 }
 
@@ -84,8 +80,9 @@ const renderedL = page =>
 test('on the glass: the reflection is upright, with left still left, however the phone lies', async ({
   page,
   phone,
+  serve,
 }) => {
-  await openApp(phone);
+  await openApp(phone, serve);
   for (const [orientation, mirrorAxis, screen, top] of [
     ['landscape', 'vertical', SIDEWAYS, 'forward'],
     ['landscape', 'horizontal', SIDEWAYS, 'at the driver'],
@@ -120,8 +117,9 @@ for (const orientation of ['landscape', 'portrait'] as const) {
   test(`on the glass: no readout is cut off or overlaps at the sliders' ends, ${orientation}`, async ({
     page,
     phone,
+    serve,
   }) => {
-    await openApp(phone);
+    await openApp(phone, serve);
     // Every pair of ends occurs; the layout's property test covers what lies between.
     for (const [stretchX, tiltDeg, offsetY] of [
       [STRETCH.min, TILT_DEG.min, OFFSET_Y.min],
@@ -162,8 +160,9 @@ for (const orientation of ['landscape', 'portrait'] as const) {
 test('on the glass: digits stand a third of the short side, and little light is emitted', async ({
   page,
   phone,
+  serve,
 }) => {
-  await openApp(phone);
+  await openApp(phone, serve);
   for (const [orientation, screen] of [
     ['landscape', SIDEWAYS],
     ['portrait', LENGTHWISE],

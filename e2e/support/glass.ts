@@ -1,5 +1,4 @@
 import type {Page} from '@playwright/test';
-import {OverpassStandIn} from '@testing/overpassStandIn';
 
 import {type CarProfile, DEFAULT_PROFILE} from '@/models/CarProfile';
 import {STORED_FORMAT} from '@/services/storage/records';
@@ -10,7 +9,7 @@ import type {Phone} from './Phone';
 export const LONG_NAME = 'Oberbürgermeister-Wilhelm-Wohlgemuth-Straße';
 
 /** A junction that fills every readout at once: eight lanes, two turns, two limits and a camera. */
-export async function serveBusyJunction() {
+export function busyJunction() {
   const map = new MapBuilder();
   const avenue = {
     highway: 'primary',
@@ -20,18 +19,23 @@ export async function serveBusyJunction() {
     'turn:lanes':
       'left|left;through|through|through|through|through|through;right|right',
   };
-  // prettier-ignore
-  {
-    map.road([[0, -600], [0, 150]], {...avenue, maxspeed: '120'});
-    map.road([[0, 150], [0, 200], [0, 250]], {...avenue, maxspeed: '100'});
-    map.road([[0, 250], [0, 600]], {highway: 'primary', oneway: 'yes'});
-    map.road([[-300, 250], [0, 250], [60, 250], [400, 250]], {name: LONG_NAME});
-    map.road([[60, 250], [60, 700]], {name: 'Mill Lane'});
-  }
+  const northward = (...norths: number[]) =>
+    norths.map(north => [0, north] as const);
+  map.road(northward(-600, 150), {...avenue, maxspeed: '120'});
+  map.road(northward(150, 200, 250), {...avenue, maxspeed: '100'});
+  map.road(northward(250, 600), {highway: 'primary', oneway: 'yes'});
+  map.road(
+    [-300, 0, 60, 400].map(east => [east, 250] as const),
+    {name: LONG_NAME},
+  );
+  map.road(
+    [250, 700].map(north => [60, north] as const),
+    {name: 'Mill Lane'},
+  );
   map.camera([0, 200]);
   const {lat, lon} = map.at([60, 650]);
   return {
-    ...(await new OverpassStandIn(map).listen()),
+    map,
     link: `/drive?to=${lat},${lon}&name=Mill`,
     /** Six seconds at 126 km/h, ending 200 m before the junction. */
     approach: [-125, -90, -55, -20, 15, 50].map(north => ({

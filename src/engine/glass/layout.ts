@@ -55,17 +55,17 @@ const corner = space(84, 28);
 export const SPEED_SIZE = {width: 254, height: 190};
 const speed = (grow: number): HudPlan =>
   slot('speed', SPEED_SIZE.width, SPEED_SIZE.height, grow);
-const limit = slot('limit', 118, 118);
-const nextLimit = slot('nextLimit', 130, 54);
-const camera = slot('camera', 130, 40);
-const bearings = slot('bearings', 130, 26, 1);
-const eta = slot('eta', 200, 26);
-const message = slot('message', 200, 40);
-const credit = slot('credit', 150, 12);
-const lanes = slot('lanes', 250, 62);
-const then = slot('then', 104, 38);
-const countdown = slot('countdown', 190, 68);
-const street = slot('street', 190, 64);
+const limit: HudPlan = slot('limit', 118, 118);
+const nextLimit: HudPlan = slot('nextLimit', 130, 54);
+const camera: HudPlan = slot('camera', 130, 40);
+const bearings: HudPlan = slot('bearings', 130, 26, 1);
+const eta: HudPlan = slot('eta', 200, 26);
+const message: HudPlan = slot('message', 200, 40);
+const credit: HudPlan = slot('credit', 150, 12);
+const lanes: HudPlan = slot('lanes', 250, 62);
+const then: HudPlan = slot('then', 104, 38);
+const countdown: HudPlan = slot('countdown', 190, 68);
+const street: HudPlan = slot('street', 190, 64);
 
 /** The map fades at its edges, so readouts that seldom show can lie over them. */
 const map = (

@@ -133,7 +133,8 @@ test('no readout leaves the canvas or overlaps another', () => {
       contents,
       (screen, calibration, shown) => {
         const {canvas} = projectOn(screen, calibration);
-        const {map: _, ...readouts} = layOut(canvas, shown);
+        const readouts = layOut(canvas, shown);
+        delete readouts.map;
         const boxes = Object.values(readouts);
         const faults = boxes.filter(
           (a, index) =>

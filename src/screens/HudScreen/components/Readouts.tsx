@@ -71,7 +71,7 @@ const readContents: Reader<Contents> = ({guidance}, _format, get) => {
 };
 
 /** Everything on the glass, upright. A readout that crashes goes dark alone. */
-export const Readouts = memo(function Readouts(canvas: Size): ReactElement {
+export const Readouts = memo((canvas: Size): ReactElement => {
   const layout = layOut(canvas, useReading(readContents));
   return (
     <>
