@@ -1,4 +1,6 @@
+import Constants from 'expo-constants';
 import {getCalendars, getLocales} from 'expo-localization';
+import {Platform} from 'react-native';
 import {getModel, getVersion} from 'react-native-device-info';
 
 import type {Services} from '@/services/Services';
@@ -11,7 +13,9 @@ export function createDevice(_services: Services): Device {
     languageTags: locales.map(locale => locale.languageTag),
     regionCode: locales[0]?.regionCode ?? null,
     uses24HourClock: getCalendars()[0]?.uses24hourClock ?? true,
-    model: getModel(),
-    appVersion: getVersion(),
+    // In a browser, device-info answers "unknown" to both.
+    ...(Platform.OS === 'web'
+      ? {model: '', appVersion: Constants.expoConfig?.version ?? ''}
+      : {model: getModel(), appVersion: getVersion()}),
   };
 }

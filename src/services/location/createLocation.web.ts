@@ -20,6 +20,7 @@ export function createLocation(_services: Services): LocationService {
 
   return shareReceiver({
     access,
+    reportsOnlyChanges: true,
     request: () =>
       new Promise(resolve =>
         navigator.geolocation.getCurrentPosition(

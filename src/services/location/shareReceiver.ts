@@ -4,6 +4,7 @@ import type {Unsubscribe} from '@/services/Unsubscribe';
 import type {LocationAccess, LocationService} from './LocationService';
 import type {Receiver} from './Receiver';
 
+const PRESENT_MS = 2000;
 const RECENT_MS = 10_000;
 const FIRST_FIX_WITHIN_MS = 6000;
 
@@ -19,15 +20,17 @@ export function shareReceiver(receiver: Receiver): LocationService {
   let stopReceiver: Unsubscribe | null = null;
   let stopDoubting: Unsubscribe | null = null;
   let latest: Fix | null = null;
+  /** The latest fix, for as long as the receiver that gave it runs. */
+  let live: Fix | null = null;
 
   function deliver(fix: Fix): void {
-    latest = fix;
+    latest = live = fix;
     [...watchers].forEach(watcher => watcher.onFix(fix));
   }
 
   function halt(): void {
     stopReceiver?.();
-    stopReceiver = null;
+    stopReceiver = live = null;
   }
 
   function follow(access: LocationAccess): LocationAccess {
@@ -49,11 +52,24 @@ export function shareReceiver(receiver: Receiver): LocationService {
     void receiver.access().then(follow);
   }
 
+  /** Spares a watcher that joins a running receiver the wait for its next fix. */
+  function catchUp(watcher: Watcher, fix: Fix | null): void {
+    if (!fix || fix !== live || !watchers.has(watcher)) {
+      return;
+    }
+    if (receiver.reportsOnlyChanges) {
+      watcher.onFix({...fix, at: Date.now()});
+    } else if (Date.now() - fix.at <= PRESENT_MS) {
+      watcher.onFix(fix);
+    }
+  }
+
   const watch: LocationService['watch'] = (onFix, onAccess) => {
     const watcher: Watcher = {onFix, onAccess};
     watchers.add(watcher);
     stopDoubting ??= receiver.onAccessDoubt(review);
     review();
+    void Promise.resolve(live).then(fix => catchUp(watcher, fix));
     return () => {
       if (watchers.delete(watcher) && watchers.size === 0) {
         halt();

@@ -138,3 +138,16 @@ test('location switched off and on during a drive', async () => {
   expect(told).toEqual(['granted', 'off', 'granted']);
   expect(fixes).toHaveLength(1);
 });
+
+test.each([
+  [1500, 1],
+  [2500, 0],
+])('a watcher that joins %i ms after a fix is given %i', async (ms, count) => {
+  const {location} = await watching();
+  phone.moveTo(LONDON);
+  await pass(ms);
+  const onFix = jest.fn();
+  location.watch(onFix);
+  await pass();
+  expect(onFix).toHaveBeenCalledTimes(count);
+});
