@@ -145,7 +145,7 @@ for (const {locale, datum, words, prompt, arrival} of READERS) {
         pro: true,
         clock: true,
         settings: {
-          roadServerUrl: (await serve(map)).roadServerUrl,
+          roadServerUrl: (await serve(map)).url,
           roadServerDatum: datum,
           mapMode: 'off',
         },

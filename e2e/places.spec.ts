@@ -14,7 +14,7 @@ test('Home is set, and after a restart offline one tap gives turn guidance', asy
   phone,
   serve,
 }) => {
-  const {standIn, roadServerUrl} = await serve(town);
+  const {standIn, url: roadServerUrl} = await serve(town);
   await phone.open('/', {pro: true, settings: {roadServerUrl}});
   await phone.expectAccessible();
   await phone.tap('Home, Tap to set');
@@ -46,7 +46,7 @@ test('acceptance 8: a place shared from another maps app opens in Route Preview'
 }) => {
   const text = `Old Mill Café\nhttps://www.google.com/maps/search/?api=1&query=${CAFE.lat},${CAFE.lon}`;
   await phone.open(`/share?text=${encodeURIComponent(text)}`, {
-    settings: {roadServerUrl: (await serve(town)).roadServerUrl},
+    settings: {roadServerUrl: (await serve(town)).url},
   });
   await expect(heading(page, 'Old Mill Café')).toBeVisible();
   await expect(page.getByText(/1\.1\skm/)).toBeVisible();
@@ -65,7 +65,7 @@ test('a link starts guidance and leaves a recent destination; a bad one says why
 }) => {
   await phone.open(`/drive?to=${CAFE.lat},${CAFE.lon}&name=Lunch`, {
     pro: true,
-    settings: {roadServerUrl: (await serve(town)).roadServerUrl},
+    settings: {roadServerUrl: (await serve(town)).url},
   });
   await phone.driveUntil(PARKED, page.getByTestId('hud-turn'));
 
@@ -86,7 +86,7 @@ test('a spoken sentence leads to guidance with no further touch', async ({
   await hearing(page, 'Take me to Millbrook School');
   await phone.open('/', {
     pro: true,
-    settings: {roadServerUrl: (await serve(town)).roadServerUrl},
+    settings: {roadServerUrl: (await serve(town)).url},
   });
   await phone.tap('Search by voice');
   await expect(page.getByText(/Choosing it in/)).toBeVisible();

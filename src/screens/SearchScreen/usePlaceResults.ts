@@ -18,6 +18,8 @@ export interface PlaceResults {
   retry: () => void;
 }
 
+/** A server that is down announces no recovery. */
+const ASK_AGAIN_MS = 10_000;
 const NO_RESULTS: SearchResult[] = [];
 
 /** Each query has its own key, so a late reply never replaces a newer one. */
@@ -33,6 +35,8 @@ export function usePlaceResults(
     queryKey: ['search', query, near, language],
     queryFn: asks ? () => services.placeSearch.search(query, near) : skipToken,
     enabled: inFront,
+    refetchInterval: ({state}) =>
+      state.error && failureOf(state.error) === 'busy' ? ASK_AGAIN_MS : false,
     placeholderData: keepPreviousData,
     initialData: asks ? undefined : NO_RESULTS,
   });
