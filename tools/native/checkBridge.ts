@@ -86,7 +86,7 @@ export function checkBridge(): void {
   }
   const [task] = captures(kotlin, /HEADLESS_TASK = "(\w+)"/g);
   assert.deepEqual(
-    captures(read('src/services/setUpPhone.ts'), /HeadlessTask\('(\w+)'/g),
+    captures(read('src/services/setUpPhone.ts'), /HeadlessTask\(\s*'(\w+)'/g),
     [task],
   );
 }
