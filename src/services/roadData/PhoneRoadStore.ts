@@ -106,7 +106,7 @@ export class PhoneRoadStore implements RoadStore {
 
   onChange(listener: () => void): Unsubscribe {
     this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
+    return () => this.listeners.delete(listener);
   }
 
   importArea(file: PickedFile): Promise<Area | null> {

@@ -122,10 +122,7 @@ export class MapEncoder {
     if (isStreet(tags)) {
       this.addStreet(middleOf(way), tags);
     } else if (isPlace(tags)) {
-      // A railway line's name is no destination.
-      if (!tags.railway || way.nodes[0] === way.nodes[way.nodes.length - 1]) {
-        this.addPlace(centreOf([way]), tags);
-      }
+      this.addPlace(centreOf([way]), tags);
     }
     if (isBuilding(tags) && isRing(way)) {
       this.addBuilding(way, tags);

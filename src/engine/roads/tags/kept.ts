@@ -16,6 +16,15 @@ export const PLACE_KEYS = [
   'building',
 ];
 
+/** A railway line's name is no destination. */
+const RAILWAY_STOPS = new Set<string | undefined>([
+  'station',
+  'halt',
+  'stop',
+  'tram_stop',
+  'subway_entrance',
+]);
+
 export const TOWN_KINDS = ['city', 'town', 'village'];
 
 const NAMES =
@@ -52,7 +61,11 @@ export function isPlace(tags: Tags): boolean {
   return (
     tags.name !== undefined &&
     tags.route === undefined &&
-    PLACE_KEYS.some(key => tags[key] !== undefined)
+    PLACE_KEYS.some(key =>
+      key === 'railway'
+        ? RAILWAY_STOPS.has(tags.railway)
+        : tags[key] !== undefined,
+    )
   );
 }
 
