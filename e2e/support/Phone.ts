@@ -47,9 +47,10 @@ export class Phone {
       settings: {
         ...DEFAULT_SETTINGS,
         safetyNotesSeen: true,
-        // Nothing listens here, so road data fails until a test starts a server.
-        roadServerUrl: 'http://127.0.0.1:9/api/interpreter',
         ...settings,
+        // Nothing listens here, so road data fails until a test starts a server.
+        roadServerUrl:
+          settings?.roadServerUrl ?? 'http://127.0.0.1:9/api/interpreter',
       },
       ...(pro && {entitlement: {pro: true, plan: 'lifetime', expiresAt: null}}),
       ...stored,

@@ -1,7 +1,7 @@
 import {useAtom} from 'jotai';
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, View} from 'react-native';
+import {AccessibilityInfo, Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {storageProblemAtom} from '@/atoms/host';
@@ -11,6 +11,8 @@ import {Label} from './Label';
 import {Tappable} from './Tappable';
 
 const SHOWN_MS = 6000;
+const ABOVE_FOOTER = 88;
+const ABOVE_KEYBOARD = 12;
 
 export function ToastHost(): ReactElement | null {
   const {t} = useTranslation();
@@ -37,11 +39,15 @@ export function ToastHost(): ReactElement | null {
     return null;
   }
   const {message, action} = toast;
+  const keyboard = Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
   return (
     <View
       role="status"
       className="absolute left-5 right-5 min-h-12 flex-row items-center gap-3 rounded-xl bg-ink px-4"
-      style={{bottom: bottom + 88, pointerEvents: action ? 'auto' : 'none'}}>
+      style={{
+        bottom: bottom + Math.max(ABOVE_FOOTER, keyboard + ABOVE_KEYBOARD),
+        pointerEvents: action ? 'auto' : 'none',
+      }}>
       <Label className="flex-1 py-3 text-[15px] text-surface">{message}</Label>
       {action && (
         <Tappable

@@ -7,11 +7,6 @@ import type {World} from './World';
 
 const ASK_AGAIN_MS = 15_000;
 
-export interface FeedListener<L extends Layer> {
-  onCells?(cells: CellOf[L][]): void;
-  onFailure?(failure: ServiceFailure | null): void;
-}
-
 const sameItems = <Item>(a: Item[], b: Item[]): boolean =>
   a.length === b.length && a.every(item => b.includes(item));
 
@@ -20,6 +15,7 @@ export class CellFeed<L extends Layer> {
   private keys: string[] = [];
   private need: Need | null = null;
   private cells: CellOf[L][] | null = null;
+  private missing: string[] = [];
   private reads = 0;
   private failure: ServiceFailure | null = null;
   private download = new AbortController();
@@ -29,7 +25,7 @@ export class CellFeed<L extends Layer> {
   constructor(
     private readonly roadData: World['roadData'],
     private readonly layer: L,
-    private readonly listener: FeedListener<L>,
+    private readonly onCells?: (cells: CellOf[L][]) => void,
   ) {
     this.unsubscribe = roadData.onChange(() => this.read());
   }
@@ -53,6 +49,11 @@ export class CellFeed<L extends Layer> {
     void this.read();
   }
 
+  /** Why a wanted cell is not at hand, if it is not. */
+  failureAt(key: string): ServiceFailure | null {
+    return this.missing.includes(key) ? this.failure : null;
+  }
+
   close(): void {
     this.unsubscribe();
     this.cancel();
@@ -65,20 +66,16 @@ export class CellFeed<L extends Layer> {
     if (read !== this.reads) {
       return;
     }
+    this.missing = missing;
     if (!this.cells || !sameItems(cells, this.cells)) {
       this.cells = cells;
-      this.listener.onCells?.(cells);
+      this.onCells?.(cells);
     }
-    // Where every cell is at hand, a server that fails is of no concern to the driver.
-    this.listener.onFailure?.(missing.length ? this.failure : null);
   }
 
   private async fetch(need: Need): Promise<void> {
     const {signal} = this.download;
-    this.timer = setTimeout(
-      () => this.cells?.length || this.settle('slow'),
-      ANSWER_WITHIN_MS,
-    );
+    this.timer = setTimeout(() => (this.failure = 'slow'), ANSWER_WITHIN_MS);
     const {failure} = await this.roadData.load(
       this.layer,
       this.keys,
@@ -87,16 +84,12 @@ export class CellFeed<L extends Layer> {
     );
     if (!signal.aborted) {
       clearTimeout(this.timer);
-      this.settle(failure);
+      this.failure = failure;
+      void this.read();
       if (failure) {
         this.timer = setTimeout(() => this.fetch(need), ASK_AGAIN_MS);
       }
     }
-  }
-
-  private settle(failure: ServiceFailure | null): void {
-    this.failure = failure;
-    void this.read();
   }
 
   private cancel(): void {

@@ -1,4 +1,5 @@
 import type {LoadRoads} from '@/engine/drive/DriveEvent';
+import type {Wgs84} from '@/engine/geo/coordinate';
 import type {GuidanceView} from '@/engine/guidance/GuidanceView';
 import {
   type Neighbourhood,
@@ -6,11 +7,12 @@ import {
 } from '@/engine/matching/neighbourhood';
 import type {RoadCell} from '@/engine/roads/cell';
 import {keysAlong} from '@/engine/roads/corridor';
+import {keyAt} from '@/engine/roads/grid';
 import {RouteLine} from '@/engine/steps/RouteLine';
+import type {ServiceFailure} from '@/services/ServiceError';
 import {JobCancelled, runJob} from '@/services/jobs/runJob';
 
 import {CellFeed} from './CellFeed';
-import type {Notices} from './Notices';
 import type {World} from './World';
 
 /** Enough of the route to cross a valley without a signal. */
@@ -29,14 +31,10 @@ export class Roads {
 
   constructor(
     {roadData}: World,
-    notices: Notices,
     private readonly onRoads: (roads: Neighbourhood) => void,
   ) {
-    this.around = new CellFeed(roadData, 'roads', {
-      onCells: cells => this.prepare(cells),
-      onFailure: failure => notices.set('roads', failure),
-    });
-    this.ahead = new CellFeed(roadData, 'roads', {});
+    this.around = new CellFeed(roadData, 'roads', cells => this.prepare(cells));
+    this.ahead = new CellFeed(roadData, 'roads');
   }
 
   load(wanted: LoadRoads, mayDownload: boolean): void {
@@ -49,6 +47,11 @@ export class Roads {
     if (this.wanted) {
       this.load(this.wanted, true);
     }
+  }
+
+  /** A server that fails is of no concern to the driver while the roads under the car are at hand. */
+  failureUnder({lat, lon}: Wgs84): ServiceFailure | null {
+    return this.around.failureAt(keyAt('roads', lat, lon));
   }
 
   followRoute(guidance: GuidanceView | null): void {

@@ -54,9 +54,7 @@ export class RunningDrive {
     );
     this.notices = new Notices(store);
     this.speaker = new Speaker(services, this.notices);
-    this.roads = new Roads(world, this.notices, roads =>
-      this.send({type: 'roads', roads}),
-    );
+    this.roads = new Roads(world, roads => this.send({type: 'roads', roads}));
     this.scenery = new Scenery(store, world);
     const configure = (): void =>
       this.send({type: 'config', config: driveConfig(services, world.real)});
@@ -114,6 +112,7 @@ export class RunningDrive {
     const {car, guidance} = this.engine.view;
     if (car) {
       this.scenery.follow(car.position, car.speedMs ?? 0, this.mayDownload);
+      this.notices.set('roads', this.roads.failureUnder(car.position));
     }
     if (guidance?.state !== 'finding' && guidance?.state !== 'rerouting') {
       this.notices.set('route', null);

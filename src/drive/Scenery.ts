@@ -21,14 +21,12 @@ export class Scenery {
     private readonly store: Store,
     {roadData}: World,
   ) {
-    this.roads = new CellFeed(roadData, 'roads', {
-      onCells: roads =>
-        store.set(sceneryAtom, scenery => ({...scenery, roads})),
-    });
-    this.buildings = new CellFeed(roadData, 'buildings', {
-      onCells: buildings =>
-        store.set(sceneryAtom, scenery => ({...scenery, buildings})),
-    });
+    this.roads = new CellFeed(roadData, 'roads', roads =>
+      store.set(sceneryAtom, scenery => ({...scenery, roads})),
+    );
+    this.buildings = new CellFeed(roadData, 'buildings', buildings =>
+      store.set(sceneryAtom, scenery => ({...scenery, buildings})),
+    );
   }
 
   follow(position: Wgs84, speedMs: number, mayDownload: boolean): void {
