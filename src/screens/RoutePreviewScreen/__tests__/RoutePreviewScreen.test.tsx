@@ -7,7 +7,7 @@ import {roadDownloadAtom} from '@/atoms/roadData';
 import {settingsAtom} from '@/atoms/settings';
 import {buildGraph} from '@/engine/graph';
 import {finish} from '@/engine/jobs/job';
-import {findRoutes} from '@/engine/routing';
+import {describePaths, findPaths} from '@/engine/routing';
 import {ServiceError} from '@/services/ServiceError';
 import {localRouting} from '@/services/routing/localRouting';
 
@@ -18,14 +18,9 @@ jest.mock('@/screens/HudScreen', () => ({HudScreen: () => null}));
 const town = tollTown();
 const {lat, lon} = town.at(GOAL);
 const destination = {label: 'Harbour', address: 'Quay 1', lat, lon};
-const ROUTES = finish(
-  findRoutes(
-    finish(buildGraph(town.cells('roads'))),
-    town.at(START),
-    town.at(GOAL),
-    {},
-  ),
-);
+const graph = finish(buildGraph(town.cells('roads')));
+const paths = finish(findPaths(graph, town.at(START), town.at(GOAL), {}));
+const ROUTES = finish(describePaths(graph, paths));
 
 async function wait(ms = 600) {
   for (let left = ms; left > 0; left -= 100) {
