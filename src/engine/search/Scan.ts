@@ -11,7 +11,7 @@ import {Cost, lineOf, matchWords, partialCost} from './matchWords';
 import {needlesFor} from './needles';
 import {matchPinyin, syllablesOf, withoutV} from './pinyin';
 import {CHAIN, STREET} from './placeKinds';
-import type {Query} from './query';
+import type {AddressReading, Query} from './query';
 
 /** Where a scan looks, and what it takes. */
 export interface Scope {
@@ -154,11 +154,11 @@ export class Scan {
     if (entry.kind !== STREET) {
       return;
     }
-    for (const {street, house} of query.addresses) {
-      const match = matchWords(line, street, forgiving);
+    for (const address of query.addresses) {
+      const match = matchWords(line, address.street, forgiving);
       if (
         match &&
-        !this.offerHouse(index, entry, house, match.cost) &&
+        !this.offerHouse(index, entry, address, match.cost) &&
         !whole
       ) {
         this.offer(index, entry, match.cost + Cost.houseNotMapped);
@@ -169,10 +169,9 @@ export class Scan {
   private offerHouse(
     index: CellIndex,
     entry: Entry,
-    house: string,
+    {house, digits}: AddressReading,
     mismatch: number,
   ): boolean {
-    const digits = parseInt(house, 10);
     const {houses} = entry;
     let found = false;
     for (let at = 0; at < houses.length; at += 2) {

@@ -1,6 +1,6 @@
 import {fold, foldCharacter, hasHan} from './fold';
 import {type Span, lineOf, matchWords} from './matchWords';
-import {matchPinyin, syllablesOf, withoutV} from './pinyin';
+import {matchPinyin, readingsOf, withoutV} from './pinyin';
 import {type Query, parseQuery} from './query';
 
 export interface NamePart {
@@ -9,7 +9,9 @@ export interface NamePart {
 }
 
 function pinyinSpans(folded: string, letters: string): Span[] | undefined {
-  const match = matchPinyin(syllablesOf(folded), withoutV(letters));
+  const match = readingsOf(folded)
+    .map(reading => matchPinyin(reading, withoutV(letters)))
+    .find(Boolean);
   if (!match) {
     return undefined;
   }

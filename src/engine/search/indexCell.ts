@@ -5,7 +5,7 @@ import {type Box, boxOfKey} from '@/engine/roads/grid';
 import {Lines} from './Lines';
 import {fold, hasHan} from './fold';
 import {lineOf} from './matchWords';
-import {loadPinyin, syllablesOf} from './pinyin';
+import {loadPinyin, readingsOf} from './pinyin';
 import {type Kind, POSTCODE, STREET, kindOf} from './placeKinds';
 
 /** One named place, or all that a cell has of one street. */
@@ -181,9 +181,13 @@ class Builder {
 function* soundsOf({lines, entries, chinese}: Builder): Job<Sounds> {
   yield* loadPinyin();
   const names: string[][] = [];
+  const owners: Entry[] = [];
   for (const line of chinese) {
-    if (names.push(syllablesOf(lines[line].trim())) % SOUNDS_PER_STEP === 0) {
-      yield;
+    for (const reading of readingsOf(lines[line].trim())) {
+      owners.push(entries[line]);
+      if (names.push(reading) % SOUNDS_PER_STEP === 0) {
+        yield;
+      }
     }
   }
   const initialsOf = (name: string[]): string =>
@@ -192,7 +196,7 @@ function* soundsOf({lines, entries, chinese}: Builder): Job<Sounds> {
     syllables: new Lines(names.map(name => name.join(' '))),
     spelled: new Lines(names.map(name => name.join(''))),
     initials: new Lines(names.map(initialsOf)),
-    entries: chinese.map(line => entries[line]),
+    entries: owners,
   };
 }
 

@@ -19,9 +19,9 @@ export const Cost = {
   initials: 0.2,
 } as const;
 
-export const MIN_INSIDE_LETTERS = 4;
+const MIN_INSIDE_LETTERS = 4;
 export const MIN_TYPO_LETTERS = 4;
-export const MIN_TYPO_HAN = 3;
+const MIN_TYPO_HAN = 3;
 /** 北大 skips two characters of 北京大学 at most. */
 const MAX_SKIPPED_HAN = 6;
 
@@ -59,15 +59,20 @@ function endWithTypo(line: string, start: number, word: string): number {
 
 type Found = [cost: number, start: number, end: number];
 
+const isShort = ({stems: [text], unspaced}: Word): boolean =>
+  text.length < (unspaced ? MIN_TYPO_HAN : MIN_TYPO_LETTERS);
+
 function findWithTypo(line: string, word: Word, from: number): Found | null {
   const [text] = word.stems;
-  const least = word.unspaced ? MIN_TYPO_HAN : MIN_TYPO_LETTERS;
-  if (text.length < least || /^\d/.test(text)) {
+  const short = isShort(word);
+  // 117th Avenue is not a misspelled 118th.
+  if (/^\d/.test(text) || text.length < 2 || (short && word.unspaced)) {
     return null;
   }
   for (let gap = line.indexOf(' ', from); gap >= 0;) {
     const end = endWithTypo(line, gap + 1, text);
-    if (end > 0) {
+    // With a typo, a short word would be the start of almost any other.
+    if (end > 0 && (!short || line[end] === ' ')) {
       return [Cost.typo, gap + 1, end];
     }
     gap = line.indexOf(' ', gap + 1);

@@ -16,12 +16,17 @@ const MISREAD = new RegExp([...SOUNDS_LIKE.keys()].join('|'), 'g');
 /** One syllable for each Han character of folded text; any other word counts as one. */
 export const syllablesOf = (folded: string): string[] =>
   folded
-    .replace(MISREAD, name => SOUNDS_LIKE.get(name)!)
     .split(' ')
     .flatMap(word =>
       hasHan(word) ? pinyin(word, {type: 'array', toneType: 'none'}) : word,
     )
     .map(syllable => syllable.replace('ü', 'u'));
+
+/** The dictionary's reading, and the local one where that differs: people type both. */
+export function readingsOf(folded: string): string[][] {
+  const local = folded.replace(MISREAD, name => SOUNDS_LIKE.get(name)!);
+  return (local === folded ? [folded] : [folded, local]).map(syllablesOf);
+}
 
 let loaded = false;
 

@@ -25,8 +25,10 @@ export interface Word {
 /** One way to read the query as a street and a house number. */
 export interface AddressReading {
   street: Word[];
-  /** Without spaces: `12a`. */
+  /** Without spaces or punctuation: `12a`, or `810` for 8-10. */
   house: string;
+  /** Its first number. */
+  digits: number;
 }
 
 export interface Query {
@@ -62,19 +64,22 @@ const MAX_ADDRESS_READINGS = 6;
 
 function addressReadings(texts: string[], words: Word[]): AddressReading[] {
   const readings: AddressReading[] = [];
-  const read = (from: number, to: number, house: string): void => {
-    const street = words.filter((_, at) => at < from || at >= to);
-    if (street.length) {
-      readings.push({street, house});
-    }
-  };
   texts.forEach((text, at) => {
-    if (HOUSE_NUMBER.test(text)) {
-      const next = texts[at + 1] ?? '';
-      const from = NUMBER_SIGN.test(texts[at - 1] ?? '') ? at - 1 : at;
-      read(from, next === '号' ? at + 2 : at + 1, text);
-      if (HOUSE_SUFFIX.test(next)) {
-        read(from, at + 2, text + next);
+    if (!HOUSE_NUMBER.test(text)) {
+      return;
+    }
+    const from = NUMBER_SIGN.test(texts[at - 1] ?? '') ? at - 1 : at;
+    let end = at + 1;
+    while (HOUSE_SUFFIX.test(texts[end] ?? '')) {
+      end++;
+    }
+    // What follows may belong to the number or to the street, as in "400 N 7th St".
+    for (const to of new Set([at + 1, end])) {
+      const after = texts[to] === '号' ? to + 1 : to;
+      const street = [...words.slice(0, from), ...words.slice(after)];
+      if (street.length) {
+        const house = texts.slice(at, to).join('');
+        readings.push({street, house, digits: parseInt(text, 10)});
       }
     }
   });

@@ -53,6 +53,8 @@ interface Described {
   result: SearchResult;
   key: string;
   isStreet: boolean;
+  /** Its position is a house's, since the cell has only the street's addresses. */
+  isOffStreet: boolean;
   town?: string;
   /** Every piece that was merged into it. */
   points: Wgs84[];
@@ -129,6 +131,7 @@ function describe(
     },
     key: fold((isStreet && entry.places.length && tags.name) || name),
     isStreet,
+    isOffStreet: isStreet && !entry.places.length,
     town: town?.tags.name,
     points: [point],
   };
@@ -159,6 +162,10 @@ export function* resultsOf(
     const same = kept.find(other => isSame(other, described));
     if (same) {
       same.points.push(...described.points);
+      if (same.isOffStreet && !described.isOffStreet) {
+        same.result = described.result;
+        same.isOffStreet = false;
+      }
     } else {
       kept.push(described);
     }

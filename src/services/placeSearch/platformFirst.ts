@@ -13,6 +13,7 @@ import type {
   PlatformMaps,
   PlatformMapsCode,
 } from '@/services/platformMaps/PlatformMaps';
+import {unlessLate} from '@/services/routing/unlessLate';
 
 import type {PlaceSearch} from './PlaceSearch';
 
@@ -67,14 +68,9 @@ export function platformFirst(
       query.length <= MAX_QUERY_CHARS &&
       performance.now() - throttledAt > THROTTLED_FOR_MS;
     const results = mayAsk
-      ? await new Promise<SearchResult[]>((resolve, reject) => {
-          const timer = setTimeout(() => resolve([]), PLATFORM_PATIENCE_MS);
-          ask(query, near)
-            .then(resolve, reject)
-            .finally(() => clearTimeout(timer));
-        })
-      : [];
-    return results.length ? results : onDevice.search(query, near);
+      ? await unlessLate(ask(query, near), PLATFORM_PATIENCE_MS)
+      : null;
+    return results?.length ? results : onDevice.search(query, near);
   }
 
   return {

@@ -75,6 +75,8 @@ describe('in Latin letters', () => {
     'addr:housenumber': '1',
     'addr:city': 'Southby',
   });
+  street(map, 'Border Lane', 0, 1150);
+  house(map, 'Border Lane', '1', [0, 1090]);
   const search = searchIn(map);
 
   test.each([
@@ -103,6 +105,8 @@ describe('in Latin letters', () => {
     ['valuco', 'Valuco Express'],
     ['as1 4xb', 'AS1 4XB'],
     ['AS14XB', 'AS1 4XB'],
+    ['14-16 Mill Road', '14-16 Mill Road'],
+    ['Rau 25 de Abril', 'Rua 25 de Abril'],
     ['milltown', 'Milltown'],
     ['wxa', 'Western Airport'],
   ])('%j finds %s', (text, name) => {
@@ -150,6 +154,10 @@ describe('in Latin letters', () => {
 
   test('a street is in the town that its houses name', () => {
     expect(search('edge lane')[0].address).toBe('Southby');
+  });
+
+  test('a street is placed on itself, though one of its houses is nearer and in another cell', () => {
+    expect(search('border lane')[0].lat).toBeCloseTo(map.at([0, 1150]).lat, 5);
   });
 
   test('a house that is not mapped gives its street, and no invented door', () => {
