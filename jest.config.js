@@ -7,7 +7,7 @@ const shared = {
 };
 
 const ES_MODULES =
-  '@rapideditor|pbf|flatbush|flatqueue|earcut|opencc-js|suncalc|@tmcw';
+  '@rapideditor|pbf|flatbush|flatqueue|earcut|opencc-js|suncalc';
 
 /** `*.test.ts` is plain TypeScript, run once under Node. */
 const plain = {

@@ -1,4 +1,4 @@
-import {town} from './support/marketTown';
+import {town} from './support/millTown';
 import {expect, test} from './support/test';
 
 const SHORT_LINK = 'https://maps.app.goo.gl/Invented123';

@@ -1,8 +1,6 @@
 import type {LatLon} from '@/engine/geo/coordinate';
 import type {DrivingSide} from '@/engine/geo/region';
 
-import type {Destination} from './Place';
-
 export type Side = 'left' | 'right';
 
 export type Maneuver =
@@ -72,11 +70,4 @@ export interface Route {
 export interface RouteOptions {
   avoidTolls: boolean;
   avoidHighways: boolean;
-}
-
-export interface RouteSession extends RouteOptions {
-  destination: Destination;
-  routes: Route[];
-  selectedIndex: number;
-  state: 'previewing' | 'navigating' | 'rerouting' | 'arrived' | 'cancelled';
 }
