@@ -68,6 +68,7 @@ test('a link starts guidance and leaves a recent destination; a bad one says why
     settings: {roadServerUrl: (await serve(town)).url},
   });
   await phone.driveUntil(PARKED, page.getByTestId('hud-turn'));
+  await phone.wait(1.5);
 
   await page.goto('/drive?to=0,0');
   await expect(page.getByText('no valid destination')).toBeVisible();

@@ -50,7 +50,7 @@ export function usePlaceEdits(): PlaceEdits {
       },
       update: place =>
         commit(
-          places().map(other => (other.id === place.id ? place : other)),
+          [...places().filter(({id}) => id !== place.id), place],
           t('updated', {name: named(place).label}),
         ),
       remove: place =>

@@ -94,7 +94,7 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactElement {
           )}
           <View className="flex-1" onTouchStart={endVoice}>
             {search.input || offered ? (
-              <ResultList search={search} starred={!saveAs} onChoose={choose} />
+              <ResultList search={search} saveAs={saveAs} onChoose={choose} />
             ) : (
               <KnownList search={search} saveAs={saveAs} onChoose={choose} />
             )}

@@ -7,7 +7,9 @@ import {useTranslation} from 'react-i18next';
 import {roadDownloadAtom} from '@/atoms/roadData';
 import {EmptyState} from '@/components/EmptyState';
 import {MapCredit} from '@/components/MapCredit';
+import {ListHeading} from '@/components/places/ListHeading';
 import type {SearchRow} from '@/engine/places/searchRows';
+import type {PlaceKind} from '@/models/Place';
 
 import type {Search} from '../useSearch';
 import {ResultRow} from './ResultRow';
@@ -16,17 +18,17 @@ import {ShortLinkRow} from './ShortLinkRow';
 
 export function ResultList({
   search: {input, rows, found, centre, field},
-  starred,
+  saveAs,
   onChoose,
 }: {
   search: Search;
-  starred: boolean;
+  saveAs?: PlaceKind;
   onChoose: (row: SearchRow) => void;
 }): ReactElement {
   const {t} = useTranslation(['search', 'places']);
   const downloading = useAtomValue(roadDownloadAtom) !== null;
   return (
-    <RowScroller>
+    <RowScroller key={field.settled}>
       {input?.kind === 'short-link' && (
         <ShortLinkRow
           key={input.url}
@@ -42,13 +44,16 @@ export function ResultList({
           message={t(`places:share.none.${input.reason}`)}
         />
       )}
+      {saveAs && rows.length > 0 && (
+        <ListHeading title={t(`places:saveAs.${saveAs}`)} />
+      )}
       {rows.map((row, index) => (
         <ResultRow
           key={index}
           row={row}
           query={input?.kind === 'query' ? input.query : undefined}
           from={centre.here}
-          starred={starred}
+          starred={!saveAs}
           onChoose={onChoose}
         />
       ))}

@@ -52,7 +52,7 @@ export function SearchNotices({
           />
         ))}
       {downloading && <DownloadProgress {...download} />}
-      {found.failure && !downloading && (
+      {found.failure && (
         <Notice
           message={t(found.failure === 'offline' ? 'offline' : 'noAnswer')}
           action={{label: t('common:retry'), onPress: found.retry}}
