@@ -88,3 +88,35 @@ test('a long press opens the palette, whose colours apply at once and last', asy
   await phone.tap('Free drive');
   await expect(digits).toHaveAttribute('fill', picked);
 });
+
+test('a parked HUD changes nothing on the screen but for a 2 px shift each minute', async ({
+  page,
+  phone,
+}) => {
+  const glass = page.getByTestId('hud-glass');
+  await phone.moveTo(PARKED);
+  await phone.open('/hud', {clock: true});
+  await expect(glass).toBeVisible();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await phone.drive(Array(3).fill(PARKED));
+  await expect(page.getByTestId('hud-speed')).toHaveAccessibleName(/ 0\s/);
+  const before = await glass.boundingBox();
+
+  await page.evaluate(() => {
+    window.drawn = 0;
+    const request = window.requestAnimationFrame;
+    window.requestAnimationFrame = draw => ++window.drawn && request(draw);
+    new MutationObserver(() => window.drawn++).observe(document.body, {
+      subtree: true,
+      attributes: true,
+      childList: true,
+      characterData: true,
+    });
+  });
+  await phone.drive(Array(10).fill(PARKED));
+  expect(await page.evaluate(() => window.drawn)).toBe(0);
+
+  await phone.wait(60);
+  const after = await glass.boundingBox();
+  expect(Math.hypot(after.x - before.x, after.y - before.y)).toBeCloseTo(2);
+});

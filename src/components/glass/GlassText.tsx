@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Platform, Text, type TextStyle} from 'react-native';
+import {Text, type TextStyle} from 'react-native';
 
 import {PRETENDARD} from '@/constant/fonts';
 import {LINE_HEIGHT, fitText} from '@/engine/glass/fitText';
@@ -38,9 +38,6 @@ export function GlassText({
     <Text
       testID={testID}
       allowFontScaling={false}
-      numberOfLines={Platform.OS === 'web' ? undefined : lines.length}
-      // For a system face that is wider than the estimate.
-      adjustsFontSizeToFit
       style={[
         figures ? FIGURES : words,
         {

@@ -46,7 +46,6 @@ type HudPlan = Plan<Slot>;
 
 /** A later plan must draw this much larger to displace an earlier one. */
 const WORTH_REFLOWING = 1.06;
-const LEAST_MAP_HEIGHT = 96;
 
 // Design units are points on a 390 × 844 phone, where these sizes meet the
 // 16 arc-minutes that time-critical figures need.
@@ -76,6 +75,7 @@ const map = (
 
 const topLine = row([bearings, corner]);
 const signs = row([limit, column([camera, nextLimit], 1)]);
+const messageAndThen = row([{...message, grow: 1}, then]);
 const signColumn = column([limit, nextLimit, camera]);
 const turnBeside = row([
   slot('turn', 128, 128),
@@ -83,19 +83,19 @@ const turnBeside = row([
 ]);
 const turnAbove: HudPlan[] = [slot('turn', 190, 116, 1), countdown, street];
 const gaugeLine = ({gauges}: Contents): HudPlan | false =>
-  gauges && row([slot('rpm', 120, 22, 1), slot('engine', 124, 22)]);
+  gauges && row([slot('rpm', 80, 22, 1), slot('engine', 116, 22)]);
 
 function everythingGuided(contents: Contents): HudPlan[] {
   const gauges = gaugeLine(contents);
+  const leastMap = contents.map ? 56 : 0;
   const speedColumn = column(
     [{...bearings, grow: 0}, speed(1), signs],
     contents.map ? 0.4 : 4,
   );
-  const messageAndThen = row([{...message, grow: 1}, then]);
   const aheadLine = row([{...nextLimit, height: 44}, filler, camera]);
   const wide = row([
     speedColumn,
-    column([eta, gauges, map(100, message), lanes], 4),
+    column([eta, gauges, map(100, message), {...lanes, width: 200}], 4),
     column([row([filler, corner]), ...turnAbove, then, credit], 1),
   ]);
   const tall = column([
@@ -121,7 +121,7 @@ function everythingGuided(contents: Contents): HudPlan[] {
         row([{...eta, grow: 1}, corner]),
         gauges,
         row([space(2, 0), {...turnBeside, grow: 1}]),
-        map(20, messageAndThen),
+        map(leastMap, messageAndThen),
         lanes,
         credit,
       ],
@@ -133,7 +133,7 @@ function everythingGuided(contents: Contents): HudPlan[] {
     ...turnAbove,
     then,
     lanes,
-    map(0, message),
+    map(leastMap, message),
     signs,
     speed(1),
     gauges,
@@ -144,45 +144,68 @@ function everythingGuided(contents: Contents): HudPlan[] {
 }
 
 function guidanceOnly(contents: Contents): HudPlan[] {
-  const road = map(contents.map ? 110 : 0, message);
-  return [
-    row([
-      column([...turnAbove, then], 1),
-      column([row([{...eta, grow: 1}, corner]), road, lanes, credit], 3),
-    ]),
-    column([topLine, ...turnAbove, then, lanes, road, eta, credit]),
-  ];
+  const height = contents.map ? 110 : 0;
+  const sideways = row([
+    column([...turnAbove, then], 1),
+    column(
+      [row([{...eta, grow: 1}, corner]), map(height, message), lanes, credit],
+      3,
+    ),
+  ]);
+  const lengthwise = column([
+    topLine,
+    ...turnAbove,
+    lanes,
+    map(height, messageAndThen),
+    eta,
+    credit,
+  ]);
+  return [sideways, lengthwise];
 }
 
 function speedFirst(contents: Contents): HudPlan[] {
   const {limits, gauges, map: mapped} = contents;
-  // An empty corner to the left keeps the message centred.
-  const top = row([
-    gauges ? slot('rpm', 160, 28, 2) : corner,
-    {...message, height: 32, grow: 1},
-    corner,
+  const topWith = (left: HudPlan): HudPlan =>
+    row([left, {...message, height: 32, grow: 2}, corner]);
+  const figures = slot('trip', 340, 56);
+  const besideMap = column([
+    topWith(column([{...bearings, grow: 0}])),
+    gaugeLine(contents),
+    row(
+      [
+        limits && signColumn,
+        slot('speed', 290, 220, 1),
+        slot('map', 240, 140, 4),
+      ],
+      1,
+    ),
+    figures,
+    credit,
   ]);
-  const middle = row(
-    [
-      limits && signColumn,
-      slot('speed', 290, 220, mapped ? 1 : 4),
-      mapped && slot('map', 180, 140, 4),
-      column([slot('bearings', 96, 76), gauges && slot('engine', 96, 60)]),
-    ],
-    1,
-  );
-  return [
-    column([top, middle, slot('trip', 340, 56), credit]),
-    column([
-      topLine,
-      gaugeLine(contents),
-      mapped ? map(120, message) : message,
-      speed(3),
-      limits && signs,
-      slot('trip', 250, 100),
-      credit,
-    ]),
-  ];
+  const alone = column([
+    // An empty corner to the left keeps the message centred.
+    topWith(gauges ? slot('rpm', 160, 28, 4) : corner),
+    row(
+      [
+        limits && signColumn,
+        slot('speed', 290, 220, 1),
+        column([slot('bearings', 96, 76), gauges && slot('engine', 96, 60)]),
+      ],
+      1,
+    ),
+    figures,
+    credit,
+  ]);
+  const stacked = column([
+    topLine,
+    gaugeLine(contents),
+    mapped ? map(120, message) : message,
+    speed(3),
+    limits && signs,
+    slot('trip', 250, 100),
+    credit,
+  ]);
+  return [mapped ? besideMap : alone, stacked];
 }
 
 const mapOnly = [
@@ -207,13 +230,13 @@ export function layOut(canvas: Size, contents: Contents): Layout {
       ? other
       : best,
   );
-  const scale = scaleToFit(plan, canvas);
-  const {map: room, ...readouts} = arrange(
+  const layout = arrange(
     plan,
     {x: 0, y: 0, ...canvas},
-    scale,
+    scaleToFit(plan, canvas),
   );
-  return contents.map && room && room.height >= LEAST_MAP_HEIGHT * scale
-    ? {...readouts, map: room}
-    : readouts;
+  if (!contents.map) {
+    delete layout.map;
+  }
+  return layout;
 }

@@ -1,13 +1,13 @@
 import {RADIANS} from '@/engine/geo/measure';
 
-export const FLAT_BELOW_DEG = 10;
-export const FLAT_FOR_MS = 2000;
+const FLAT_BELOW_DEG = 10;
+const FLAT_FOR_MS = 2000;
 /** Well above the flat angle, since hard braking feels like a tilt of 25°. */
-export const LIFTED_ABOVE_DEG = 35;
+const LIFTED_ABOVE_DEG = 35;
 /** Smooths out the engine's vibration and bumps in the road. */
 const SMOOTHING_MS = 400;
 
-/** `unknown` until the phone has been either, and wherever there is no sensor. */
+/** `unknown` between the two, as on a sloping dashboard, and wherever there is no sensor. */
 export type Posture = 'unknown' | 'flat' | 'lifted';
 
 interface Gravity {
@@ -35,6 +35,8 @@ export class PostureTracker {
       this.posture = 'lifted';
     } else if (at - (this.levelSince ?? at) >= FLAT_FOR_MS) {
       this.posture = 'flat';
+    } else if (this.posture === 'lifted') {
+      this.posture = 'unknown';
     }
     return this.posture;
   }

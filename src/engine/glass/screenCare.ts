@@ -5,12 +5,12 @@ import {MIN_BRIGHTNESS, type Settings} from '@/models/Settings';
 
 import type {Point} from './box';
 
-export const PIXEL_SHIFT_PX = 2;
+const PIXEL_SHIFT_PX = 2;
 export const PIXEL_SHIFT_EVERY_MS = 60_000;
-export const HOT_BRIGHTNESS = 0.7;
+const HOT_BRIGHTNESS = 0.7;
 /** Protection itself cools the phone, so it outlasts the heat by this long. */
 export const COOL_DOWN_MS = 120_000;
-export const NIGHT_BRIGHTNESS = 0.4;
+const NIGHT_BRIGHTNESS = 0.4;
 const SUNSET_DEG = 0;
 const DARK_DEG = -7;
 const DUSK_STEPS = 30;

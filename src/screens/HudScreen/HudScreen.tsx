@@ -47,8 +47,8 @@ export function HudScreen(): ReactElement {
         <Glass
           mirrored={!upright}
           tapExits={posture === 'lifted' || isDemo}
-          offersOptions={!flat && !optionsOpen}
-          onOptions={openOptions}
+          flat={flat}
+          onOptions={optionsOpen ? null : openOptions}
         />
         {!optionsOpen &&
           (isDemo ? (

@@ -41,6 +41,10 @@ describe('posture', () => {
     ]);
   });
 
+  test('a phone put down on a sloping dashboard no longer counts as lifted', () => {
+    expect(postures([60, 1], [18, 3])).toEqual(['lifted', 'unknown']);
+  });
+
   test('a sample that is not a number is dropped', () => {
     const tracker = new PostureTracker();
     tracker.update({x: NaN, y: 0, z: 1, at: 0});

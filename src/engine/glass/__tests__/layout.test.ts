@@ -158,6 +158,23 @@ test('no readout leaves the canvas or overlaps another', () => {
   );
 });
 
+test('the map has room on every screen that asks for it', () => {
+  fc.assert(
+    fc.property(
+      screens,
+      calibrations,
+      contents,
+      (screen, calibration, shown) => {
+        const {canvas} = projectOn(screen, calibration);
+        const {map} = layOut(canvas, shown);
+        const wanted = shown.map && shown.role !== 'speed';
+        expect((map?.height ?? 0) > canvas.height / 12).toBe(wanted);
+      },
+    ),
+    RUNS,
+  );
+});
+
 test('each phone of a pair shows its own half', () => {
   const slots = role =>
     Object.keys(layOut({width: 828, height: 374}, {...GUIDED, role}));

@@ -29,14 +29,15 @@ const readAccess: Reader<LocationAccess> = ({speedKmh}, _format, get) =>
 export function Glass({
   mirrored,
   tapExits,
-  offersOptions,
+  flat,
   onOptions,
 }: {
   mirrored: boolean;
+  /** The phone lies on the dashboard. */
+  flat: boolean;
   tapExits: boolean;
-  /** Shows a button for what a long press opens. */
-  offersOptions: boolean;
-  onOptions: () => void;
+  /** Null while the options are open. */
+  onOptions: (() => void) | null;
 }): ReactElement {
   const screen = useWindowDimensions();
   const [room, onLayout] = useRoom(screen);
@@ -57,7 +58,7 @@ export function Glass({
         .minDuration(LONG_PRESS_MS)
         .maxDistance(LONG_PRESS_WANDER)
         .runOnJS(true)
-        .onStart(onOptions),
+        .onStart(() => onOptions?.()),
     [onOptions],
   );
   return (
@@ -76,12 +77,14 @@ export function Glass({
           )}
         </View>
       </GestureDetector>
-      <CornerButtons
-        corner={freeCorner(projection)}
-        nudge={nudge}
-        tapExits={tapExits}
-        onOptions={offersOptions ? onOptions : undefined}
-      />
+      {onOptions && (
+        <CornerButtons
+          corner={freeCorner(projection)}
+          nudge={nudge}
+          tapExits={tapExits}
+          onOptions={flat ? undefined : onOptions}
+        />
+      )}
     </View>
   );
 }

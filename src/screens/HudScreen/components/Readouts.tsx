@@ -58,11 +58,11 @@ const READOUTS: Record<Slot, ComponentType<Size>> = {
 const readContents: Reader<Contents> = ({guidance}, _format, get) => {
   const kind = get(drivePlanAtom)?.kind;
   const pro = get(driveHasProAtom);
-  const guided = guidance !== null || kind !== 'free';
+  const guided = guidance !== null;
   return {
     role: get(settingsAtom).hudRole,
     guided,
-    limits: pro || guided,
+    limits: pro,
     gauges:
       get(obdSampleAtom) !== null ||
       (pro && kind !== 'demo' && get(activeProfileAtom).obdDeviceId !== null),
