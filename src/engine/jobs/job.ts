@@ -4,6 +4,8 @@
  */
 export type Job<Result> = Generator<void, Result, void>;
 
+export type RunJob = <Result>(job: Job<Result>) => Promise<Result>;
+
 /** Runs a job to its end without pausing. */
 export function finish<Result>(job: Job<Result>): Result {
   for (;;) {

@@ -9,11 +9,11 @@ import {distanceM} from '@/engine/geo/measure';
 import {MAX_QUERY_CHARS} from '@/engine/search/query';
 import type {SearchResult} from '@/models/Place';
 import {ServiceError, answerInTime} from '@/services/ServiceError';
+import {unlessLate} from '@/services/jobs/unlessLate';
 import type {
   PlatformMaps,
   PlatformMapsCode,
 } from '@/services/platformMaps/PlatformMaps';
-import {unlessLate} from '@/services/routing/unlessLate';
 
 import type {PlaceSearch} from './PlaceSearch';
 

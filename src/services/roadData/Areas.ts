@@ -7,11 +7,13 @@ import {
   damagedAreaIdsAtom,
   storedAreasAtom,
 } from '@/atoms/roadData';
+import type {RunJob} from '@/engine/jobs/job';
 import {ExtractError} from '@/engine/roads/extract/ExtractError';
 import {readExtract} from '@/engine/roads/extract/readExtract';
 import type {Area} from '@/models/Area';
 import type {Store} from '@/services/Services';
 import type {Files, PickedFile} from '@/services/files/Files';
+import {runJob} from '@/services/jobs/runJob';
 
 import {
   AREAS_FOLDER,
@@ -21,7 +23,6 @@ import {
   readAreaIndex,
   writeArea,
 } from './areaFiles';
-import {pacedRunner} from './pacedRunner';
 
 /** Of an import's time; writing the cells takes the rest. */
 const READING_SHARE = 0.8;
@@ -140,7 +141,7 @@ export class Areas {
     };
     show(0);
     await this.swept;
-    const run = pacedRunner(signal);
+    const run: RunJob = job => runJob(job, signal);
     const extract = await readExtract(file, {
       run,
       onProgress: share => show(share * READING_SHARE),

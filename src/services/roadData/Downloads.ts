@@ -8,11 +8,11 @@ import {
 import {type Box, boxOfKey} from '@/engine/roads/grid';
 import {blockOf, boxesOf, quarters} from '@/engine/roads/overpass/boxes';
 import type {ServiceFailure} from '@/services/ServiceError';
+import {runJob} from '@/services/jobs/runJob';
 
 import type {CellCache} from './CellCache';
 import type {OverpassServer} from './OverpassServer';
 import type {Need} from './RoadData';
-import {pacedRunner} from './pacedRunner';
 
 const NEEDS: Need[] = ['car', 'asked', 'ahead', 'scenery'];
 
@@ -234,10 +234,9 @@ export class Downloads {
     elements: OsmElement[],
     round: number,
   ): Promise<void> {
-    const run = pacedRunner();
-    const encoder = await run(encodeElements(elements, [layer]));
+    const encoder = await runJob(encodeElements(elements, [layer]));
     for (const key of keys) {
-      const bytes = await run(encoder.encode(layer, key));
+      const bytes = await runJob(encoder.encode(layer, key));
       if (round !== this.round) {
         return;
       }

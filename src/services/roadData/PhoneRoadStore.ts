@@ -16,6 +16,7 @@ import type {ServiceFailure} from '@/services/ServiceError';
 import type {Services} from '@/services/Services';
 import type {Unsubscribe} from '@/services/Unsubscribe';
 import type {PickedFile} from '@/services/files/Files';
+import {unlessLate} from '@/services/jobs/unlessLate';
 
 import {Areas} from './Areas';
 import {CellCache, DAY_MS} from './CellCache';
@@ -88,7 +89,9 @@ export class PhoneRoadStore implements RoadStore {
     if (!missing.length && (!edges.length || need !== 'asked')) {
       return {cells, missing, failure: null};
     }
-    const failure = await (missing.length ? download : briefly(download));
+    const failure = await (missing.length
+      ? download
+      : unlessLate(download, EDGE_WAIT_MS));
     const loaded = await this.stored(layer, keys);
     return {...loaded, failure: loaded.missing.length ? failure : null};
   }
@@ -236,14 +239,4 @@ export class PhoneRoadStore implements RoadStore {
       this.announce();
     }
   }
-}
-
-function briefly(download: Promise<unknown>): Promise<null> {
-  return new Promise(resolve => {
-    const timer = setTimeout(() => resolve(null), EDGE_WAIT_MS);
-    void download.then(() => {
-      clearTimeout(timer);
-      resolve(null);
-    });
-  });
 }

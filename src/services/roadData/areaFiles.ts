@@ -1,14 +1,13 @@
 import {strFromU8, strToU8} from 'fflate';
 import {z} from 'zod';
 
+import type {RunJob} from '@/engine/jobs/job';
 import {Coverage} from '@/engine/roads/Coverage';
 import {LAYERS} from '@/engine/roads/cell';
 import {cellName, keysNamed} from '@/engine/roads/encode/encodeAll';
 import type {Extract} from '@/engine/roads/extract/readExtract';
 import type {Files} from '@/services/files/Files';
 import {STORED_FORMAT} from '@/services/storage/records';
-
-import type {RunJob} from './pacedRunner';
 
 export const AREAS_FOLDER = 'areas';
 const INDEX = 'index';

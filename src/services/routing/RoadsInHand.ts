@@ -1,8 +1,8 @@
 import type {Job} from '@/engine/jobs/job';
 import type {RoadCell} from '@/engine/roads/cell';
 import type {ServiceFailure} from '@/services/ServiceError';
+import {runJob} from '@/services/jobs/runJob';
 import type {Loaded, RoadData} from '@/services/roadData/RoadData';
-import {pacedRunner} from '@/services/roadData/pacedRunner';
 
 /** Optional cells are read until the graph has this many edges, which bounds its time and memory. */
 const EDGE_BUDGET = 150_000;
@@ -14,8 +14,6 @@ function* pause(): Job<void> {}
 export class RoadsInHand {
   /** Goes up whenever the cells change. */
   version = 0;
-  /** For the trip's jobs, which follow each other and its reads without a break. */
-  readonly run = pacedRunner();
   private edges = 0;
   private readonly held = new Map<string, RoadCell>();
   private readonly covered = new Set<string>();
@@ -44,7 +42,7 @@ export class RoadsInHand {
     ) {
       const some = wanted.slice(i, i + KEYS_PER_READ);
       this.add(layer, some, await this.roadData.stored(layer, some));
-      await this.run(pause());
+      await runJob(pause());
     }
   }
 

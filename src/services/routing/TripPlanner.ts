@@ -4,6 +4,7 @@ import {keysAround} from '@/engine/roads/grid';
 import {type TimedPath, findPaths} from '@/engine/routing';
 import {type TripArea, WIDTHS, type Width} from '@/engine/routing/TripArea';
 import type {ServiceFailure} from '@/services/ServiceError';
+import {runJob} from '@/services/jobs/runJob';
 
 import type {RoadsInHand} from './RoadsInHand';
 import type {RouteRequest} from './RoutingService';
@@ -77,7 +78,7 @@ export class TripPlanner {
     };
     const hasMajor = await obtain('major', area.majorKeys(width));
     const major = roads.cells.filter(({layer}) => layer === 'major');
-    const corridor = await roads.run(area.roadKeys(width, major));
+    const corridor = await runJob(area.roadKeys(width, major));
     const useful = await this.keysOfShorter();
     const keys = corridor.filter(key => !useful || useful.has(key));
     this.hasGaps = !(await obtain('roads', keys)) || !hasMajor;
@@ -89,7 +90,7 @@ export class TripPlanner {
   private async readStoredStreets(width: Width): Promise<void> {
     const {area, roads} = this;
     await roads.readWhileRoom(
-      await roads.run(area.keysWithin(area.storedReachM(width))),
+      await runJob(area.keysWithin(area.storedReachM(width))),
     );
   }
 
@@ -103,9 +104,7 @@ export class TripPlanner {
     if (hasEnds && version > this.solvedOn) {
       this.solvedOn = version;
       const graph = await this.graphOf(cells);
-      const paths = await this.roads.run(
-        findPaths(graph, from, to, this.request),
-      );
+      const paths = await runJob(findPaths(graph, from, to, this.request));
       this.plan = paths.length ? {graph, paths} : this.plan;
     }
     return this.plan?.paths[0];
@@ -113,13 +112,13 @@ export class TripPlanner {
 
   /** The cells that a route no longer than the best could touch; null where a longer one may be better. */
   private async keysOfShorter(): Promise<Set<string> | null> {
-    const {area, roads} = this;
+    const {area} = this;
     const best = this.plan?.paths[0];
     if (!best || best.isMakeshift || area.isLong) {
       return null;
     }
     const reachM = Math.max(best.lengthM, area.straightM);
-    return new Set(await roads.run(area.keysWithin(reachM)));
+    return new Set(await runJob(area.keysWithin(reachM)));
   }
 
   private async hasSeenAllShorter(): Promise<boolean> {

@@ -3,6 +3,7 @@ import type {Wgs84} from '@/engine/geo/coordinate';
 import type {Route} from '@/models/Route';
 import {ServiceError, failureOf} from '@/services/ServiceError';
 import type {Services} from '@/services/Services';
+import {unlessLate} from '@/services/jobs/unlessLate';
 import type {
   PlatformMaps,
   PlatformMapsCode,
@@ -12,7 +13,6 @@ import type {RoadData} from '@/services/roadData/RoadData';
 import type {RouteRequest, RoutingService} from './RoutingService';
 import {askMapKit, routesOfReplies} from './mapKitRoutes';
 import type {DeviceRouting} from './onDevice';
-import {unlessLate} from './unlessLate';
 
 /** Leaves the device time to answer within the 8 s. */
 const DEVICE_JOINS_AFTER_MS = 4000;

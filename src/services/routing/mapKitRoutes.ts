@@ -6,6 +6,7 @@ import {keysAlong} from '@/engine/roads/corridor';
 import {MOST_ROUTES} from '@/engine/routing/alternatives';
 import {routeAlongLine} from '@/engine/steps/routeOf';
 import type {Route, RouteOptions} from '@/models/Route';
+import {runJob} from '@/services/jobs/runJob';
 import type {
   PlatformMaps,
   PlatformPoint,
@@ -63,19 +64,19 @@ export async function routesOfReplies(
   const roads = new RoadsInHand(roadData);
   const lines: LatLon[][] = [];
   for (const reply of replies) {
-    const line = await roads.run(lineOf(reply, mainlandDatum));
+    const line = await runJob(lineOf(reply, mainlandDatum));
     lines.push(line);
     await roads.readWhileRoom(keysAlong('roads', line, UNDER_LINE_M));
   }
   const graph = roads.cells.length
-    ? await roads.run(buildGraph(roads.cells))
+    ? await runJob(buildGraph(roads.cells))
     : null;
   const routes: Route[] = [];
   for (const [
     i,
     {durationS, hasTolls, hasHighways, name},
   ] of replies.entries()) {
-    const route = await roads.run(routeAlongLine(lines[i], graph, durationS));
+    const route = await runJob(routeAlongLine(lines[i], graph, durationS));
     routes.push({
       ...route,
       hasTolls: hasTolls || route.hasTolls,

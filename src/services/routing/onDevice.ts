@@ -6,12 +6,12 @@ import {FURTHEST_TRIP_M, TripArea} from '@/engine/routing/TripArea';
 import type {Route} from '@/models/Route';
 import {ServiceError} from '@/services/ServiceError';
 import {runJob} from '@/services/jobs/runJob';
+import {unlessLate} from '@/services/jobs/unlessLate';
 import type {RoadData} from '@/services/roadData/RoadData';
 
 import {RoadsInHand} from './RoadsInHand';
 import type {RouteRequest, RoutingService} from './RoutingService';
 import {type Plan, TripPlanner} from './TripPlanner';
-import {unlessLate} from './unlessLate';
 
 /** How long a moving car waits for downloads that may better a route it already has. */
 const QUICK_WAITS_MS = 3000;

@@ -1,6 +1,6 @@
 import {PbfReader} from 'pbf';
 
-import type {Job} from '@/engine/jobs/job';
+import type {Job, RunJob} from '@/engine/jobs/job';
 
 import {MapEncoder} from '../encode/MapEncoder';
 import type {Box} from '../grid';
@@ -23,7 +23,7 @@ export interface Extract extends ExtractHeader {
 }
 
 export interface ReadingHost {
-  run<Result>(job: Job<Result>): Promise<Result>;
+  run: RunJob;
   /** From 0 to 1. */
   onProgress(share: number): void;
 }

@@ -26,7 +26,7 @@ function onAppState(listener: () => void): () => void {
 }
 
 /** The 3D map. A GL context survives neither the background nor a new size, so each gets a fresh one. */
-export const LiveMap = memo(function LiveMap({
+export const LiveMap = memo(function LiveMapView({
   width,
   height,
   color,
