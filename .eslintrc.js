@@ -16,7 +16,7 @@ module.exports = {
     'no-bitwise': 'off',
     // The glass is laid out from measured sizes, which classes cannot express.
     'react-native/no-inline-styles': 'off',
-    'no-void': ['error', {allowAsStatement: true}],
+    'no-void': 'off',
     'no-restricted-imports': [
       'error',
       {

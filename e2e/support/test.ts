@@ -9,9 +9,9 @@ const LOOPBACK =
 /** Every test fails on a console error or a request beyond loopback. */
 export const test = base.extend({
   /** Serves a built map as the road data server, until the test ends. */
-  serve: async ({phone: _}, use) => {
+  serve: async ({phone: _}, provide) => {
     const servers = [];
-    await use(async map => {
+    await provide(async map => {
       const standIn = new OverpassStandIn(map);
       servers.push({standIn, ...(await standIn.listen())});
       return servers.at(-1);
@@ -19,7 +19,7 @@ export const test = base.extend({
     await Promise.all(servers.map(server => server.close()));
   },
   phone: [
-    async ({page, context}, use) => {
+    async ({page, context}, provide) => {
       const phone = new Phone(page);
       const faults: string[] = [];
       page.on('pageerror', error => faults.push(`thrown: ${error.stack}`));
@@ -39,7 +39,7 @@ export const test = base.extend({
           return route.abort();
         },
       );
-      await use(phone);
+      await provide(phone);
       expect(faults).toEqual([]);
     },
     {auto: true},
