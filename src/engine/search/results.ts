@@ -19,7 +19,7 @@ export interface Reader {
   country: string | null;
 }
 
-export const MAX_RESULTS = 12;
+const MAX_RESULTS = 12;
 
 /** One name this close is one place: a building and its entrance, or a pair of stops. */
 const SAME_PLACE_M = 150;

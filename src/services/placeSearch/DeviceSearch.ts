@@ -25,7 +25,7 @@ import {
 } from './surroundings';
 
 /** Places kept indexed. What an imported area has beyond that is read anew when nothing nearer matches. */
-export const MAX_KEPT_PLACES = 600_000;
+const MAX_KEPT_PLACES = 600_000;
 /** Downloads may add to a full shelf; at this share of the limit it is emptied. */
 const OVERFULL = 1.25;
 const KEYS_PER_READ = 32;
