@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, Platform, ScrollView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -9,12 +9,14 @@ import {IconButton} from '@/components/IconButton';
 import {Label} from '@/components/Label';
 import {ThemeScope} from '@/components/ThemeScope';
 
+import {useTurn} from './useTurn';
+
 const SLIDE_MS = 200;
 
 export interface SheetState {
   visible: boolean;
   onClose: () => void;
-  /** Called once it has gone. Open a second sheet from here: iOS shows one at a time. */
+  /** Called once it has gone. */
   onHidden?: () => void;
 }
 
@@ -33,11 +35,17 @@ export function Sheet({
 }): ReactElement {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
+  const {hasTurn, endTurn} = useTurn(visible);
+  const onGone = (): void => {
+    if (!visible) {
+      endTurn();
+      onHidden?.();
+    }
+  };
   return (
     <Modal
-      isVisible={visible}
+      isVisible={visible && hasTurn}
       aria-label={title}
-      avoidKeyboard
       statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       animationInTiming={SLIDE_MS}
@@ -45,42 +53,49 @@ export function Sheet({
       backdropOpacity={0.5}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
-      style={{margin: 0, marginTop: top + 16, justifyContent: 'flex-end'}}>
-      <ThemeScope
+      // iOS takes the modal down some time after the library calls it hidden.
+      {...(Platform.OS === 'ios' ? {onDismiss: onGone} : {onModalHide: onGone})}
+      style={{margin: 0, paddingTop: top + 16, justifyContent: 'flex-end'}}>
+      {/* The library's own `avoidKeyboard` does nothing on Android. */}
+      <KeyboardAvoidingView
+        behavior="padding"
         style={{
           flexShrink: 1,
           width: '100%',
           maxWidth: 560,
           alignSelf: 'center',
         }}>
-        <View
-          className="shrink rounded-t-[20px] bg-surface"
-          style={{paddingBottom: bottom + 16}}>
-          <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2 pt-3">
-            <Label
-              role="heading"
-              weight="bold"
-              numberOfLines={3}
-              className="flex-1 text-xl">
-              {title}
-            </Label>
-            <IconButton
-              icon={X}
-              label={t('close')}
-              tone="faint"
-              onPress={onClose}
-            />
+        <ThemeScope style={{flexShrink: 1}}>
+          <View
+            className="shrink rounded-t-[20px] bg-surface"
+            style={{paddingBottom: bottom + 16}}>
+            <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2 pt-3">
+              <Label
+                role="heading"
+                weight="bold"
+                numberOfLines={3}
+                className="flex-1 text-xl">
+                {title}
+              </Label>
+              <IconButton
+                icon={X}
+                label={t('close')}
+                tone="faint"
+                onPress={onClose}
+              />
+            </View>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              className="shrink grow-0">
+              {children}
+            </ScrollView>
+            {footer && (
+              <View className="flex-row gap-3 px-5 pt-4">{footer}</View>
+            )}
           </View>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            className="shrink grow-0">
-            {children}
-          </ScrollView>
-          {footer && <View className="flex-row gap-3 px-5 pt-4">{footer}</View>}
-        </View>
-      </ThemeScope>
+        </ThemeScope>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

@@ -37,6 +37,9 @@ const newPhone = () => ({
   /** Android's brightness for our window only. */
   windowBrightness: null as number | null,
   awake: false,
+  modals: 0,
+  /** iOS was asked for a modal while another was up. */
+  frozen: false,
   orientation: 'PORTRAIT_UP',
   navigationBarHidden: false,
   hdr: false,

@@ -2,6 +2,7 @@
 import {AppState, Linking, PermissionsAndroid} from 'react-native';
 
 import {phone} from './FakePhone';
+import * as modal from './Modal';
 import * as device from './deviceLibraries';
 import * as ownModule from './ownModule';
 import * as sound from './soundLibraries';
@@ -24,6 +25,7 @@ const DOUBLES = {
   'expo-sensors': device.sensors,
   'expo-speech': sound.speech,
   'expo-speech-recognition': sound.recognition,
+  'react-native/Libraries/Modal/Modal': modal,
   'react-native-device-info': device.deviceInfo,
   'react-native-share': device.share,
 };

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Text, type TextStyle} from 'react-native';
+import {Platform, Text, type TextStyle} from 'react-native';
 
 import {PRETENDARD} from '@/constant/fonts';
 import {LINE_HEIGHT, fitText} from '@/engine/glass/fitText';
@@ -34,6 +34,7 @@ export function GlassText({
 }): ReactElement {
   const words = useTypeface('bold');
   const {lines, fontSize} = fitText(text, {width, height}, size);
+  const lineHeight = fontSize * LINE_HEIGHT;
   return (
     <Text
       testID={testID}
@@ -43,9 +44,14 @@ export function GlassText({
         {
           color,
           fontSize,
-          lineHeight: fontSize * LINE_HEIGHT,
+          lineHeight,
           textAlign: align,
           includeFontPadding: false,
+        },
+        // A phone drops a line that does not wholly fit, and rounding can leave
+        // an exact box a pixel short.
+        Platform.OS !== 'web' && {
+          height: lines.length * Math.ceil(lineHeight + 1),
         },
       ]}>
       {lines.join('\n')}
