@@ -56,7 +56,7 @@ const SCREENS =
   );
 /** Names and symbols that Chinese text writes in Latin letters too. */
 const LATIN =
-  /OpenStreetMap|Overpass|OBD-II|ELM327|WGS-84|GCJ-02|GPS|CSV|OLED|HDR|km\/h|mph|MB|\.osm\.pbf|[a-z.]+\.(org|de)|https?:\S+|Android( Auto)?|iOS|iPhone|CarPlay|Siri/g;
+  /OpenStreetMap|Overpass|OBD-II|ELM327|WGS-84|GCJ-02|GPS|IP|CSV|OLED|HDR|km\/h|mph|MB|\.osm\.pbf|[a-z.]+\.(org|de)|https?:\S+|Android( Auto)?|iOS|iPhone|CarPlay|Siri/g;
 
 /** An invented riverside in the mainland, where a wrong datum puts the car 480 m off its road. */
 function riverside(datum) {
@@ -203,6 +203,10 @@ for (const {locale, datum, words, prompt, arrival} of READERS) {
         await expect(page.getByRole('button').last()).toBeVisible();
         await expectNoEnglish(page);
       }
+      await page.goto('/settings');
+      await phone.tap(/^哪些/);
+      await expect(page.getByRole('heading', {name: /^哪些/})).toBeVisible();
+      await expectNoEnglish(page);
     });
   });
 }

@@ -38,7 +38,7 @@ export async function pass(ms = 0) {
 
 /** Changes something on the phone, and lets the app follow. */
 export async function happen(change, thenMs = 100) {
-  await act(async () => void change());
+  await act(async () => change());
   await pass(thenMs);
 }
 

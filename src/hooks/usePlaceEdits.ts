@@ -11,7 +11,7 @@ import type {Destination, Place, PlaceKind} from '@/models/Place';
 import {usePlaceNames} from './usePlaceNames';
 
 /** Each returns false if the disk refused, which the storage toast has then said. */
-export interface PlaceEdits {
+interface PlaceEdits {
   save(kind: PlaceKind, destination: Destination): Place | false;
   update(place: Place): boolean;
   remove(place: Place): boolean;

@@ -21,7 +21,7 @@ export function isSamePlace(a: Destination, b: Destination): boolean {
 }
 
 /** Leaves behind whatever else a place or a search result carries. */
-export const bareDestination = ({
+const bareDestination = ({
   label,
   address,
   lat,
@@ -42,7 +42,7 @@ export const savedAt = (
   destination: Destination,
 ): Place | undefined => places.find(place => isSamePlace(place, destination));
 
-export interface Saving {
+interface Saving {
   places: Place[];
   place: Place;
   /** False if it was saved already. */

@@ -30,7 +30,7 @@ export const isSaved = ({source}: SearchRow): boolean =>
 /** A place's text as it is compared, worked out once and not at each keystroke. */
 interface Folded {
   name: string;
-  address: string;
+  withAddress: string;
   /** Filled in when first needed, for a name in Han characters. */
   syllables?: string[];
 }
@@ -41,7 +41,10 @@ function foldedOf(row: SearchRow): Folded {
   let folded = foldedRows.get(row);
   if (!folded) {
     const {label, address} = row.destination;
-    folded = {name: lineOf(fold(label)), address: lineOf(fold(address))};
+    folded = {
+      name: lineOf(fold(label)),
+      withAddress: lineOf(fold(`${label} ${address}`)),
+    };
     foldedRows.set(row, folded);
   }
   return folded;
@@ -63,17 +66,22 @@ export function* prepareKnown(known: SearchRow[]): Job<void> {
   }
 }
 
-enum Rank {
-  wholeName,
-  inName,
-  inAddress,
+export function byNearness(
+  known: SearchRow[],
+  near: Wgs84 | null,
+): SearchRow[] {
+  const awayM = ({destination: {lat, lon}}: SearchRow): number =>
+    near ? metresBetween(near.lat, near.lon, lat, lon) : 0;
+  return known
+    .map(row => ({row, awayM: awayM(row)}))
+    .sort((a, b) => a.awayM - b.awayM)
+    .map(({row}) => row);
 }
 
-/** Names that are the query, then names that hold it, then addresses; the nearer first. */
+/** Names that are the query, then names that hold it, then addresses; each in the order given. */
 export function knownMatches(
   known: SearchRow[],
   query: string,
-  near: Wgs84 | null,
   byAddress: boolean,
 ): SearchRow[] {
   const {words, pinyin} = parseQuery(query);
@@ -83,41 +91,29 @@ export function knownMatches(
   const needed = words.find(word => !word.filler);
   const clues = needed && [...needed.stems, ...needed.wholes];
   const holds = (line: string): boolean =>
-    !clues || clues.some(clue => line.includes(clue));
+    (!clues || clues.some(clue => line.includes(clue))) &&
+    matchWords(line, words, false) !== null;
 
-  function rankOf(folded: Folded): Rank | null {
-    const {name, address} = folded;
-    const inName = holds(name);
-    if (inName && matchWords(name, words, false)) {
-      return name === whole ? Rank.wholeName : Rank.inName;
-    }
-    if (
-      letters &&
-      syllablesIn(folded).length &&
-      matchPinyin(syllablesIn(folded), letters)
+  const ways: ((folded: Folded) => unknown)[] = [
+    ({name}) => words.length > 0 && name === whole,
+    folded =>
+      holds(folded.name) ||
+      (letters && matchPinyin(syllablesIn(folded), letters)),
+    ({withAddress}) => byAddress && holds(withAddress),
+  ];
+  const found = new Set<SearchRow>();
+  for (const matches of ways) {
+    for (
+      let at = 0;
+      at < known.length && found.size < MAX_KNOWN_MATCHES;
+      at++
     ) {
-      return Rank.inName;
-    }
-    return byAddress &&
-      (inName || holds(address)) &&
-      matchWords(name + address.slice(1), words, false)
-      ? Rank.inAddress
-      : null;
-  }
-
-  const found: {row: SearchRow; rank: Rank; awayM: number}[] = [];
-  for (const row of known) {
-    const rank = rankOf(foldedOf(row));
-    if (rank !== null) {
-      const {lat, lon} = row.destination;
-      const awayM = near ? metresBetween(near.lat, near.lon, lat, lon) : 0;
-      found.push({row, rank, awayM});
+      if (matches(foldedOf(known[at]))) {
+        found.add(known[at]);
+      }
     }
   }
-  return found
-    .sort((a, b) => a.rank - b.rank || a.awayM - b.awayM)
-    .slice(0, MAX_KNOWN_MATCHES)
-    .map(({row}) => row);
+  return [...found];
 }
 
 /** The known places first, and no place twice. */

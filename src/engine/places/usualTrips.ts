@@ -8,7 +8,7 @@ const FURTHEST_ERRAND_M = 30_000;
 const FURTHEST_COMMUTE_M = 120_000;
 const SHORTEST_TRIP_M = 200;
 
-export interface UsualTrip {
+interface UsualTrip {
   from: Wgs84;
   to: Wgs84;
 }

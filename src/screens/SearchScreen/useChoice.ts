@@ -6,7 +6,7 @@ import {useGoTo} from '@/hooks/useGoTo';
 import {usePlaceEdits} from '@/hooks/usePlaceEdits';
 import type {ScreenProps} from '@/navigation/ScreenParams';
 
-export interface Choice {
+interface Choice {
   /** `handsFree`: nobody is going to press Start. */
   choose: (row: SearchRow, handsFree?: boolean) => void;
   chooseHere: () => void;

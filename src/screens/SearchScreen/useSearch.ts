@@ -5,6 +5,7 @@ import {localeAtom} from '@/atoms/settings';
 import {pinnedDestination, readShare} from '@/deeplink/sharedPlace';
 import {
   type SearchRow,
+  byNearness,
   knownMatches,
   namedBy,
   withResults,
@@ -77,12 +78,15 @@ export function useSearch(initialText: string): Search {
   const needsSearch = !named && spoken?.kind !== 'anchor';
   const found = usePlaceResults(needsSearch ? query : null, centre.near);
 
+  const nearest = useMemo(
+    () => byNearness(known, centre.near),
+    [known, centre.near],
+  );
   // A spoken street means the street, and not a saved place that lies on it.
   const byAddress = byVoice !== field.settled;
   const matches = useMemo(
-    () =>
-      query === null ? [] : knownMatches(known, query, centre.near, byAddress),
-    [known, query, centre.near, byAddress],
+    () => (query === null ? [] : knownMatches(nearest, query, byAddress)),
+    [nearest, query, byAddress],
   );
   const rows = useMemo((): SearchRow[] => {
     if (named) {

@@ -1,6 +1,6 @@
 import {wgs84} from '@/engine/geo/coordinate';
 
-import {knownMatches, namedBy, withResults} from '../searchRows';
+import {byNearness, knownMatches, namedBy, withResults} from '../searchRows';
 import {readVoiceCommand} from '../voiceCommand';
 
 const near = wgs84(53, -7);
@@ -19,19 +19,17 @@ const KNOWN = [
 ];
 
 test('the very name comes first, then names by nearness, then addresses', () => {
-  expect(labels(knownMatches(KNOWN, 'mill', near, true))).toEqual([
+  expect(labels(knownMatches(byNearness(KNOWN, near), 'mill', true))).toEqual([
     'Mill',
     'Millbrook',
     'Old Mill Café',
     'Home',
   ]);
-  expect(labels(knownMatches(KNOWN, 'mill lane', near, false))).toEqual([]);
+  expect(labels(knownMatches(KNOWN, 'mill lane', false))).toEqual([]);
 });
 
 test.each(['火车站', 'hcz', 'binjiang'])('“%s” finds a saved place', query => {
-  expect(labels(knownMatches(KNOWN, query, null, true))).toEqual([
-    '濱江火車站',
-  ]);
+  expect(labels(knownMatches(KNOWN, query, true))).toEqual(['濱江火車站']);
 });
 
 test('a result that is saved already is listed once', () => {

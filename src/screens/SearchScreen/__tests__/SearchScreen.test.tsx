@@ -164,8 +164,10 @@ describe('by voice', () => {
   test('with no recognizer it says so and offers typing', async () => {
     const prepare = () => (phone.recognizer.available = false);
     await openSearch({prepare}, 'Search by voice');
-    // iOS finds out only by trying.
-    await happen(() => phone.emit('error', {error: 'audio-capture'}));
+    // iOS finds out only by trying: its own model, then the system's service.
+    for (const event of ['error', 'end', 'error']) {
+      await happen(() => phone.emit(event, {error: 'service-not-allowed'}));
+    }
     expect(screen.getByText(/no speech recognition/)).toBeTruthy();
     expect(row('Type instead')).toBeTruthy();
   });
