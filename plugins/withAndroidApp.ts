@@ -20,7 +20,16 @@ const PERMISSION_LIMITS: Record<string, object> = {
 const OPTIONAL_HARDWARE = ['bluetooth', 'microphone'];
 
 /** A restart of the activity would interrupt the drive and leave expo-speech shut down. */
-const SURVIVED_CHANGES = ['locale', 'layoutDirection', 'fontScale', 'density'];
+const SURVIVED_CHANGES = [
+  'locale',
+  'layoutDirection',
+  'fontScale',
+  'fontWeightAdjustment',
+  'density',
+  'colorMode',
+  'navigation',
+  'touchscreen',
+];
 
 /** From Android 12 on, `allowBackup` no longer stops a transfer to a new phone. */
 const NO_BACKUP = `<data-extraction-rules>
@@ -41,6 +50,13 @@ const FORGET_OLD_LINK = `    // Android hands a restored task its first intent a
     if (savedInstanceState != null || fromHistory) {
       intent.data = null
     }
+`;
+
+const BACK_HANDLER = /  \/\*\*\n +\* Align the back button[^]*\n  }\n/;
+const NEVER_FINISH = `  // Android would finish an activity that a link opened, and expo-speech would stay shut down.
+  override fun invokeDefaultOnBackPressed() {
+    moveTaskToBack(true)
+  }
 `;
 
 const withManifest: ConfigPlugin = config =>
@@ -79,20 +95,19 @@ const withBackupRules: ConfigPlugin = config =>
     },
   ]);
 
-const withFreshLinks: ConfigPlugin = config =>
+const withActivity: ConfigPlugin = config =>
   withMainActivity(config, mod => {
     const {contents} = mod.modResults;
-    if (!contents.includes(SUPER_ON_CREATE)) {
+    if (!contents.includes(SUPER_ON_CREATE) || !BACK_HANDLER.test(contents)) {
       throw new Error('MainActivity has changed: update withAndroidApp.');
     }
-    mod.modResults.contents = contents.replace(
-      SUPER_ON_CREATE,
-      FORGET_OLD_LINK + SUPER_ON_CREATE,
-    );
+    mod.modResults.contents = contents
+      .replace(SUPER_ON_CREATE, FORGET_OLD_LINK + SUPER_ON_CREATE)
+      .replace(BACK_HANDLER, NEVER_FINISH);
     return mod;
   });
 
 const withAndroidApp: ConfigPlugin = config =>
-  withFreshLinks(withBackupRules(withManifest(config)));
+  withActivity(withBackupRules(withManifest(config)));
 
 export default withAndroidApp;
