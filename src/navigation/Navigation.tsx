@@ -41,7 +41,8 @@ export function Navigation({
       documentTitle={{formatter: () => t('appName')}}
       onReady={() => setReady(true)}>
       <Stack.Navigator
-        screenOptions={{headerShown: false}}
+        // From iOS 26 a drag anywhere would go back, even one meant for a slider.
+        screenOptions={{headerShown: false, fullScreenGestureEnabled: false}}
         screenLayout={contain}>
         {Object.entries(SCREENS).map(([name, {load, options}]) => (
           <Stack.Screen

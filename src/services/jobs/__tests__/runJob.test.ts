@@ -7,6 +7,8 @@ beforeEach(() => {
   jest.spyOn(performance, 'now').mockImplementation(() => now);
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 function* work(steps) {
   for (let step = 0; step < steps; step++) {
     now += 5;
@@ -44,3 +46,25 @@ test('a cancelled job takes no further step', async () => {
   await expect(running).rejects.toBeInstanceOf(JobCancelled);
   expect(now).toBe(cancelledAt);
 });
+
+test.each([
+  [1, 200],
+  [100, 2],
+])(
+  '%i jobs of %i steps keep the thread busy where timers wait for a frame',
+  async (jobs, steps) => {
+    const FRAME_MS = 1000 / 60;
+    jest.spyOn(globalThis, 'setTimeout').mockImplementation(callback => {
+      const frame = (Math.floor(now / FRAME_MS) + 1) * FRAME_MS;
+      return setImmediate(() => {
+        now = Math.max(now, frame);
+        callback();
+      });
+    });
+    const start = now;
+    for (let job = 0; job < jobs; job++) {
+      await runJob(work(steps));
+    }
+    expect(now - start).toBeLessThan(1020);
+  },
+);
