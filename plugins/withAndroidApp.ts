@@ -52,7 +52,7 @@ const FORGET_OLD_LINK = `    // Android hands a restored task its first intent a
     }
 `;
 
-const BACK_HANDLER = /  \/\*\*\n +\* Align the back button[^]*\n  }\n/;
+const BACK_HANDLER = / {2}\/\*\*\n +\* Align the back button[^]*\n {2}}\n/;
 const NEVER_FINISH = `  // Android would finish an activity that a link opened, and expo-speech would stay shut down.
   override fun invokeDefaultOnBackPressed() {
     moveTaskToBack(true)
