@@ -9,7 +9,6 @@ import {
 } from '@/atoms/roadData';
 import type {RunJob} from '@/engine/jobs/job';
 import {ExtractError} from '@/engine/roads/extract/ExtractError';
-import {readExtract} from '@/engine/roads/extract/readExtract';
 import type {Area} from '@/models/Area';
 import type {Store} from '@/services/Services';
 import type {Files, PickedFile} from '@/services/files/Files';
@@ -23,9 +22,6 @@ import {
   readAreaIndex,
   writeArea,
 } from './areaFiles';
-
-/** Of an import's time; writing the cells takes the rest. */
-const READING_SHARE = 0.8;
 
 export interface OpenArea extends AreaIndex {
   area: Area;
@@ -142,14 +138,7 @@ export class Areas {
     show(0);
     await this.swept;
     const run: RunJob = job => runJob(job, signal);
-    const extract = await readExtract(file, {
-      run,
-      onProgress: share => show(share * READING_SHARE),
-    });
-    const bytes = await writeArea(this.files, id, extract, run, share =>
-      show(READING_SHARE + share * (1 - READING_SHARE)),
-    );
-    const {mappedAt} = extract;
+    const {bytes, mappedAt} = await writeArea(this.files, id, file, run, show);
     return {id, name, datum: 'wgs84', mappedAt, importedAt: Date.now(), bytes};
   }
 

@@ -5,12 +5,17 @@ import type {RunJob} from '@/engine/jobs/job';
 import {Coverage} from '@/engine/roads/Coverage';
 import {LAYERS} from '@/engine/roads/cell';
 import {cellName, keysNamed} from '@/engine/roads/encode/encodeAll';
-import type {Extract} from '@/engine/roads/extract/readExtract';
+import type {ByteSource} from '@/engine/roads/extract/blobs';
+import {readExtract} from '@/engine/roads/extract/readExtract';
+import type {Area} from '@/models/Area';
 import type {Files} from '@/services/files/Files';
 import {STORED_FORMAT} from '@/services/storage/records';
 
 export const AREAS_FOLDER = 'areas';
 const INDEX = 'index';
+const SCRATCH = 'scratch';
+/** Of an import's time; writing the cells takes the rest. */
+const READING_SHARE = 0.8;
 
 const side = z.number();
 const indexSchema = z.object({
@@ -29,35 +34,51 @@ export class DiskFull extends Error {}
 
 export const areaFolder = (id: string): string => `${AREAS_FOLDER}/${id}`;
 
-/** Returns the bytes written. */
+/** Imports an extract into the area's folder. */
 export async function writeArea(
   files: Files,
   id: string,
-  {encoder, box}: Extract,
+  file: ByteSource,
   run: RunJob,
   onProgress: (share: number) => void,
-): Promise<number> {
-  let written = 0;
-  const write = async (name: string, bytes: Uint8Array): Promise<void> => {
-    await files.write(`${areaFolder(id)}/${name}`, bytes).catch(() => {
+): Promise<Pick<Area, 'bytes' | 'mappedAt'>> {
+  const folder = areaFolder(id);
+  const write = (name: string, bytes: Uint8Array): Promise<void> =>
+    files.write(`${folder}/${name}`, bytes).catch(() => {
       throw new DiskFull();
     });
-    written += bytes.length;
-  };
-  const cells = LAYERS.flatMap(layer =>
-    encoder.keys(layer).map(key => ({layer, key, name: cellName(layer, key)})),
+  const {encoder, box, mappedAt, saveCells} = await readExtract(file, {
+    run,
+    onProgress: share => onProgress(share * READING_SHARE),
+    scratch: {
+      write: (name, bytes) => write(`${SCRATCH}/${name}`, bytes),
+      async read(name) {
+        const bytes = await files.read(`${folder}/${SCRATCH}/${name}`);
+        if (!bytes) {
+          throw new Error('A scratch file is lost.');
+        }
+        return bytes;
+      },
+    },
+  });
+  const names = LAYERS.flatMap(layer =>
+    encoder.keys(layer).map(key => cellName(layer, key)),
   );
-  for (const [i, {layer, key, name}] of cells.entries()) {
-    await write(name, await run(encoder.encode(layer, key)));
-    onProgress(i / cells.length);
-  }
+  let [saved, written] = [0, 0];
+  await saveCells(async (layer, key, bytes) => {
+    await write(cellName(layer, key), bytes);
+    written += bytes.length;
+    onProgress(READING_SHARE + (saved++ / names.length) * (1 - READING_SHARE));
+  });
+  await files.remove(`${folder}/${SCRATCH}`);
   const index: z.infer<typeof indexSchema> = {
     format: STORED_FORMAT,
     box,
-    cells: cells.map(({name}) => name).join(' '),
+    cells: names.join(' '),
   };
-  await write(INDEX, strToU8(JSON.stringify(index)));
-  return written;
+  const indexBytes = strToU8(JSON.stringify(index));
+  await write(INDEX, indexBytes);
+  return {bytes: written + indexBytes.length, mappedAt};
 }
 
 /** Rejects if the index is lost or damaged. */

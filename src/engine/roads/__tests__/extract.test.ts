@@ -6,9 +6,10 @@ import {finish} from '@/engine/jobs/job';
 
 import {generateGrid} from '../../../../tools/maps/generate';
 import {writePbf} from '../../../../tools/maps/writePbf';
-import {encodeAll} from '../encode/encodeAll';
+import {cellName, encodeAll} from '../encode/encodeAll';
 import {encodeElements} from '../encode/encodeElements';
 import {ExtractError} from '../extract/ExtractError';
+import {NodeStore} from '../extract/NodeStore';
 import {bytesSource} from '../extract/blobs';
 import {MAX_EXTRACT_BYTES} from '../extract/limits';
 import {readExtract} from '../extract/readExtract';
@@ -24,6 +25,13 @@ const ofType = (elements, ...types) =>
 
 const map = gridMap(1000);
 map.restriction('no_left_turn', 3, [0, 0], 4);
+map.road(
+  [
+    [0, 0],
+    [50, 70],
+  ],
+  {'motor_vehicle:conditional': 'no @ (Su)'},
+);
 map.camera([1000, 0], [0, 0]);
 map.building(
   [
@@ -78,6 +86,19 @@ test('ids may be negative, unsorted, or alike in their low 32 bits', async () =>
   };
   expect(await cellsOf(writePbf([...nodes, way]))).toEqual(
     finish(encodeAll(finish(encodeElements([way])))),
+  );
+});
+
+test('a node off the Earth counts as missing', async () => {
+  const nowhere = {
+    type: 'node',
+    id: -1,
+    lat: 214.7483647,
+    lon: 214.7483647,
+    tags: {place: 'city', name: 'Gone'},
+  };
+  expect(await cellsOf(writePbf([nowhere, ...map.elements()]))).toEqual(
+    map.bytes(),
   );
 });
 
@@ -140,5 +161,69 @@ test('damage that no checksum guards neither hangs nor crashes the reader', asyn
       expect(await outcome(changed(raw, flips))).not.toBeInstanceOf(Error);
     }),
     {seed: 3, numRuns},
+  );
+});
+
+test('cells that waited on the disk are the same as those kept in memory', async () => {
+  const bytes = writePbf(
+    generateGrid({
+      columns: 30,
+      rows: 30,
+      blockM: 600,
+      housesPerBlock: 8,
+    }).stream(),
+  );
+  const disk = new Map();
+  const scratch = {
+    maxHeldPoints: 1000,
+    write: async (name, part) => disk.set(name, part.slice()),
+    read: async name => disk.get(name),
+  };
+  const {saveCells} = await readExtract(bytesSource(bytes), {...host, scratch});
+  const saved = {};
+  await saveCells(
+    async (layer, key, cell) => (saved[cellName(layer, key)] = cell),
+  );
+  const kept = await cellsOf(bytes);
+  expect(disk.has('1_0')).toBe(true);
+  expect(Object.keys(saved).sort()).toEqual(Object.keys(kept).sort());
+  expect(
+    Object.keys(kept).filter(name => Buffer.compare(saved[name], kept[name])),
+  ).toEqual([]);
+});
+
+test('the node store finds each node that it was given, and no other', () => {
+  const id = fc.oneof(
+    fc.integer({min: -600, max: 600}),
+    fc.integer({min: 2 ** 33, max: 2 ** 33 + 600}),
+  );
+  const node = fc.tuple(
+    id,
+    fc.integer({min: -9e8, max: 9e8}),
+    fc.integer({min: -18e8, max: 18e8}),
+  );
+  fc.assert(
+    fc.property(
+      fc.uniqueArray(node, {selector: ([key]) => key, size: 'medium'}),
+      fc.array(id),
+      (nodes, others) => {
+        const column = (rows, i) => rows.map(row => row?.[i] ?? NaN);
+        const store = new NodeStore();
+        store.addAll(column(nodes, 0), {
+          lat: column(nodes, 1),
+          lon: column(nodes, 2),
+        });
+        finish(store.index());
+        const asked = [...column(nodes, 0), ...others];
+        const found = asked.map(wanted =>
+          nodes.find(([key]) => key === wanted),
+        );
+        expect(store.lineOf(asked)).toEqual({
+          lat: column(found, 1),
+          lon: column(found, 2),
+        });
+      },
+    ),
+    {seed: 4},
   );
 });

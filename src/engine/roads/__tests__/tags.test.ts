@@ -119,3 +119,47 @@ test.each([
     kind,
   );
 });
+
+const BOTH_ENDS_ONLY = WayFlag.endsOnlyForward | WayFlag.endsOnlyBackward;
+
+test.each([
+  [{'motor_vehicle:conditional': 'no @ Mo-Fr 12:00-13:00'}, BOTH_ENDS_ONLY],
+  [
+    {'access:conditional': 'yes @ (Sa; Su);Destination@(06:00-09:00)'},
+    BOTH_ENDS_ONLY,
+  ],
+  [{access: 'yes', 'vehicle:conditional': 'no @ (Nov-Apr)'}, BOTH_ENDS_ONLY],
+  [
+    {'motorcar:backward:conditional': 'no @ (07:00-09:00)'},
+    WayFlag.endsOnlyBackward,
+  ],
+  [{'oneway:motor_vehicle:conditional': '-1 @ (Su)'}, WayFlag.endsOnlyForward],
+  [{'access:conditional': 'no @ (weight>2)'}, BOTH_ENDS_ONLY],
+  [{'access:conditional': 'no @ (22:00-06:00 AND weight>7.5)'}, 0],
+  [{'access:conditional': 'no @ (22:00-06:00)', motorcar: 'yes'}, 0],
+  [{'motor_vehicle:conditional': 'yes @ (Mo-Fr 16:00-11:00;Sa)'}, 0],
+  [{'hgv:conditional': 'no @ (22:00-06:00)'}, 0],
+])(
+  'a timed rule that bars cars keeps through traffic off: %j',
+  (tags, flags) => {
+    expect(wayFlagsOf({highway: 'residential', ...tags})).toBe(
+      WayFlag.forward | WayFlag.backward | flags,
+    );
+  },
+);
+
+test('a road that opens only at some hours stays closed, and a gate that shuts at night is no way through', () => {
+  expect(
+    wayFlagsOf({
+      highway: 'residential',
+      access: 'no',
+      'access:conditional': 'yes @ (Su)',
+    }),
+  ).toBe(0);
+  expect(
+    nodeFlagsOf({
+      barrier: 'gate',
+      'access:conditional': 'no @ (sunset-sunrise)',
+    }),
+  ).toBe(NodeFlag.gate | NodeFlag.endsOnly);
+});

@@ -3,7 +3,7 @@ import {METRES_PER_FOOT} from '@/engine/geo/units';
 import type {Tags} from '../cell';
 import {packSections} from '../format/container';
 import type {Line} from '../osm';
-import {Column, offsetColumn} from './Column';
+import {Column, type Movable, offsetColumn} from './Column';
 
 const METRES_PER_LEVEL = 3;
 const MAX_HEIGHT_M = 1000;
@@ -22,6 +22,10 @@ export class BuildingDraft {
   private readonly heightM = new Column(Uint16Array);
   private readonly lat = new Column(Int32Array);
   private readonly lon = new Column(Int32Array);
+
+  parts(): Movable[] {
+    return [this.outline, this.heightM, this.lat, this.lon];
+  }
 
   /** The ring ends on its first point, which is stored once. */
   add(ring: Line, tags: Tags): void {

@@ -1,36 +1,87 @@
-const FIRST_CAPACITY = 16;
-const GROWTH = 1.25;
+const FIRST_CAPACITY = 32;
+const GROWTH = 1.5;
+
+type Numbers = Int32Array | Float64Array | Uint16Array | Uint8Array;
+
+interface NumbersType<Values> {
+  new (source: number): Values;
+  new (source: ArrayBuffer): Values;
+}
+
+/** Part of a draft that can wait on the disk while more is added. */
+export interface Movable {
+  /** What was added since the last move. */
+  moveOut(): Uint8Array;
+  /** Takes all that was moved out, in order, when nothing has been added since. */
+  moveBack(parts: Uint8Array[]): void;
+}
+
+export function joinBytes(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
+  const whole = new Uint8Array(
+    parts.reduce((sum, part) => sum + part.length, 0),
+  );
+  let filled = 0;
+  for (const part of parts) {
+    whole.set(part, filled);
+    filled += part.length;
+  }
+  return whole;
+}
+
+const empties = new Map<unknown, Numbers>(
+  [Int32Array, Float64Array, Uint16Array, Uint8Array].map(Type => [
+    Type,
+    new Type(0),
+  ]),
+);
 
 /** A typed array that grows: half the memory of a plain array, and none of it on the heap. */
-export class Column<
-  Values extends Int32Array | Float64Array | Uint16Array | Uint8Array,
-> {
+export class Column<Values extends Numbers> implements Movable {
+  /** Counts what was moved out too. */
   length = 0;
-  private buffer: Values;
-  private capacity = FIRST_CAPACITY;
+  /** Holds the values, and room for more. */
+  buffer: Values;
+  private moved = 0;
+  private capacity = 0;
 
-  constructor(private readonly Type: new (length: number) => Values) {
-    this.buffer = new Type(FIRST_CAPACITY);
+  constructor(private readonly Type: NumbersType<Values>) {
+    this.buffer = empties.get(Type) as Values;
   }
 
   push(value: number): void {
-    if (this.length === this.capacity) {
-      this.grow(this.length);
+    const at = this.length - this.moved;
+    if (at === this.capacity) {
+      this.grow(at);
     }
-    this.buffer[this.length++] = value;
+    this.buffer[at] = value;
+    this.length++;
   }
 
   append(values: number[]): void {
-    const length = this.length + values.length;
-    if (length > this.capacity) {
-      this.grow(length);
+    const at = this.length - this.moved;
+    if (at + values.length > this.capacity) {
+      this.grow(at + values.length);
     }
-    this.buffer.set(values, this.length);
-    this.length = length;
+    this.buffer.set(values, at);
+    this.length += values.length;
   }
 
   values(): Values {
-    return this.buffer.subarray(0, this.length) as Values;
+    return this.buffer.subarray(0, this.length - this.moved) as Values;
+  }
+
+  moveOut(): Uint8Array {
+    const {buffer, byteLength} = this.values();
+    this.buffer = empties.get(this.Type) as Values;
+    this.moved = this.length;
+    this.capacity = 0;
+    return new Uint8Array(buffer, 0, byteLength);
+  }
+
+  moveBack(parts: Uint8Array[]): void {
+    this.buffer = new this.Type(joinBytes(parts).buffer);
+    this.moved = 0;
+    this.capacity = this.length;
   }
 
   private grow(length: number): void {

@@ -24,7 +24,7 @@ export class Drafts<Draft> {
     let draft = this.bySlot.get(slot);
     if (!draft) {
       const key = keyOf(this.layer, row, column);
-      draft = this.byKey.get(key) ?? this.create();
+      draft = this.get(key);
       this.byKey.set(key, draft);
       this.bySlot.set(slot, draft);
     }
@@ -35,9 +35,13 @@ export class Drafts<Draft> {
     return [...this.byKey.keys()];
   }
 
+  get(key: string): Draft {
+    return this.byKey.get(key) ?? this.create();
+  }
+
   /** Hands a draft over and forgets it, so that memory falls as cells are written. */
   take(key: string): Draft {
-    const draft = this.byKey.get(key) ?? this.create();
+    const draft = this.get(key);
     this.byKey.delete(key);
     this.bySlot.clear();
     return draft;

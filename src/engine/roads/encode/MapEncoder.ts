@@ -21,6 +21,7 @@ import {camerasOf} from '../tags/cameras';
 import {isBuilding, isPlace, isTown} from '../tags/kept';
 import {restrictionOf} from '../tags/restrictions';
 import {BuildingDraft} from './BuildingDraft';
+import type {Movable} from './Column';
 import {Drafts} from './Drafts';
 import {PlaceDraft} from './PlaceDraft';
 import {RoadDraft, RoadNotes} from './RoadDraft';
@@ -43,6 +44,8 @@ const outerWays = (relation: OsmRelation): number[] => [
  * before ways, then `close`, then `encode` each cell once.
  */
 export class MapEncoder {
+  /** How much has been added: each way's nodes, and each place. */
+  points = 0;
   private readonly drafts = {
     roads: new Drafts('roads', () => new RoadDraft()),
     major: new Drafts('major', () => new RoadDraft()),
@@ -61,15 +64,23 @@ export class MapEncoder {
     this.makes = Object.fromEntries(layers.map(layer => [layer, true]));
   }
 
+  /** Lets a reader skip the members of bus routes, borders and the like. */
+  needsRelation(tags: Tags): boolean {
+    return tags.type === 'multipolygon'
+      ? isBuilding(tags) || isPlace(tags)
+      : /^(enforcement|restriction)/.test(tags.type ?? '');
+  }
+
   addRelation(relation: OsmRelation): void {
     const {tags} = relation;
+    if (!this.needsRelation(tags)) {
+      return;
+    }
     if (tags.type === 'enforcement') {
       this.enforcements.push(relation);
     } else if (tags.type === 'multipolygon') {
-      if (isBuilding(tags) || isPlace(tags)) {
-        this.multipolygons.push(relation);
-        outerWays(relation).forEach(id => this.outlines.set(id, null));
-      }
+      this.multipolygons.push(relation);
+      outerWays(relation).forEach(id => this.outlines.set(id, null));
     } else {
       const restriction = restrictionOf(relation);
       if (restriction) {
@@ -115,6 +126,7 @@ export class MapEncoder {
 
   addWay(way: OsmWay): void {
     const {id, tags} = way;
+    this.points += way.lat.length;
     const roadClass = roadClassOf(tags);
     if (roadClass !== undefined) {
       this.addRoad(way, roadClass);
@@ -164,6 +176,10 @@ export class MapEncoder {
     return this.drafts[layer].keys();
   }
 
+  partsOf(layer: Layer, key: string): Movable[] {
+    return this.drafts[layer].get(key).parts();
+  }
+
   *encode(layer: Layer, key: string): Job<Uint8Array> {
     switch (layer) {
       case 'roads':
@@ -205,6 +221,7 @@ export class MapEncoder {
   }
 
   private addPlace(point: Point | null, tags: Tags): void {
+    this.points++;
     if (point && this.makes.places) {
       this.drafts.places.at(point.lat, point.lon).add(point, tags);
     }

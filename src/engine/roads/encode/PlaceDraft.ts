@@ -3,7 +3,7 @@ import {packSections} from '../format/container';
 import {TagWriter} from '../format/tagTable';
 import type {Point} from '../osm';
 import {isPlaceKey, isStreetKey} from '../tags/kept';
-import {Column} from './Column';
+import {Column, type Movable} from './Column';
 
 /** A street gets one entry in each square of this side (about 200 m) that holds the middle of one of its ways. */
 const STREET_SPACING = 20_000;
@@ -18,6 +18,10 @@ export class PlaceDraft {
   private readonly lon = new Column(Int32Array);
   private readonly tags = new TagWriter();
   private readonly streets = new Set<number>();
+
+  parts(): Movable[] {
+    return [this.lat, this.lon, this.tags, this.tags.starts];
+  }
 
   add({lat, lon}: Point, tags: Tags, keeps = isPlaceKey): void {
     this.lat.push(lat);

@@ -14,7 +14,7 @@ import {packSections} from '../format/container';
 import type {RoadExtras} from '../format/decodeCell';
 import {TagWriter} from '../format/tagTable';
 import {isRoadKey} from '../tags/kept';
-import {Column, offsetColumn} from './Column';
+import {Column, type Movable, offsetColumn} from './Column';
 import {type Run, isBorderId, isOnGridLine} from './runs';
 
 const POINTS_PER_STEP = 4096;
@@ -56,6 +56,12 @@ export class RoadDraft {
   private readonly ids = new Column(Float64Array);
   private readonly lat = new Column(Int32Array);
   private readonly lon = new Column(Int32Array);
+
+  parts(): Movable[] {
+    const ways = [this.wayId, this.wayClass, this.wayFlags, this.wayLimitKmh];
+    const runs = [this.runWay, this.runStart, this.ids, this.lat, this.lon];
+    return [...ways, ...runs, this.tags, this.tags.starts];
+  }
 
   /** A road's runs are added one after another. */
   add(road: Road, run: Run): void {

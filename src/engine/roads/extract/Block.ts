@@ -4,9 +4,10 @@ import type {Job} from '@/engine/jobs/job';
 
 import {type Tags, UNITS_PER_DEGREE} from '../cell';
 import type {MapEncoder} from '../encode/MapEncoder';
-import type {OsmMember} from '../osm';
+import type {Line, OsmMember} from '../osm';
 import {isReadKey} from '../tags/kept';
 import type {NodeStore} from './NodeStore';
+import {endOfField, readDeltas, readVarints} from './fields';
 
 const NODES_PER_STEP = 1024;
 const ELEMENTS_PER_STEP = 64;
@@ -32,29 +33,9 @@ export interface Group {
   bytes: Uint8Array;
 }
 
-/** Throws where a length in a damaged file points past the end. */
-function endOfField(pbf: PbfReader): number {
-  const end = pbf.readVarint() + pbf.pos;
-  if (!(end <= pbf.length)) {
-    throw new RangeError('A field runs past its block.');
-  }
-  return end;
-}
-
-function readVarints(pbf: PbfReader): number[] {
-  const values: number[] = [];
-  for (let i = 0, end = endOfField(pbf); pbf.pos < end; i++) {
-    values[i] = pbf.readVarint();
-  }
-  return values;
-}
-
-function readDeltas(pbf: PbfReader): number[] {
-  const values: number[] = [];
-  for (let i = 0, sum = 0, end = endOfField(pbf); pbf.pos < end; i++) {
-    values[i] = sum += pbf.readSVarint();
-  }
-  return values;
+function at(pbf: PbfReader, pos: number): PbfReader {
+  pbf.pos = pos;
+  return pbf;
 }
 
 /** One `PrimitiveBlock` of the OSM PBF format. Its strings are decoded only when a kept tag uses them. */
@@ -62,8 +43,9 @@ export class Block {
   readonly groups: Group[] = [];
   private readonly pbf: PbfReader;
   private readonly stringAt: number[] = [];
-  private readonly strings = new Map<number, string>();
-  private readonly keys = new Map<number, string>();
+  private strings: (string | undefined)[] = [];
+  /** Empty for a key that is not read. */
+  private keys: (string | undefined)[] = [];
   private scale = 1;
   private latOffset = 0;
   private lonOffset = 0;
@@ -99,6 +81,8 @@ export class Block {
     if (!stringAt.length) {
       throw new RangeError('A block has no string table.');
     }
+    block.strings = new Array(stringAt.length);
+    block.keys = new Array(stringAt.length);
     return block;
   }
 
@@ -132,44 +116,74 @@ export class Block {
     if (!ids || !lats || !lons) {
       return;
     }
-    for (let id = 0, lat = 0, lon = 0, i = 1; ids.pos < ids.length; i++) {
-      id += ids.readSVarint();
-      lat += lats.readSVarint();
-      lon += lons.readSVarint();
-      let tags: Record<string, string> | undefined;
+    for (let id = 0, lat = 0, lon = 0; ids.pos < ids.length;) {
+      const batch = readDeltas(ids, ids.length, id, NODES_PER_STEP);
+      const last = batch.length - 1;
+      const raw = {
+        lat: readDeltas(lats, lats.length, lat, batch.length),
+        lon: readDeltas(lons, lons.length, lon, batch.length),
+      };
+      if (raw.lat.length <= last || raw.lon.length <= last) {
+        throw new RangeError('A node has no position.');
+      }
+      [id, lat, lon] = [batch[last], raw.lat[last], raw.lon[last]];
+      const points = this.pointsOf(raw);
+      nodes.addAll(batch, points);
       if (pairs) {
-        for (let key; pairs.pos < pairs.length && (key = pairs.readVarint());) {
-          tags = this.withTag(tags, key, pairs.readVarint());
-        }
+        this.readDenseTags(pairs, batch, points, into);
       }
-      this.addNode(id, lat, lon, tags, nodes, into);
-      if (i % NODES_PER_STEP === 0) {
-        yield;
-      }
+      yield;
     }
   }
 
-  private addNode(
-    id: number,
-    rawLat: number,
-    rawLon: number,
-    tags: Tags | undefined,
-    nodes: NodeStore,
+  /** Each node's keys and values end with a zero, and most nodes have only that. */
+  private readDenseTags(
+    pairs: PbfReader,
+    ids: number[],
+    {lat, lon}: Line,
     into: MapEncoder,
   ): void {
-    const lat = this.latOffset + this.scale * rawLat;
-    const lon = this.lonOffset + this.scale * rawLon;
-    if (
-      lat >= -MAX_LAT &&
-      lat <= MAX_LAT &&
-      lon >= -MAX_LON &&
-      lon <= MAX_LON
-    ) {
-      nodes.add(id, lat, lon);
-      if (tags) {
-        into.addNode(id, {lat: Math.trunc(lat), lon: Math.trunc(lon)}, tags);
+    const {buf, length} = pairs;
+    let {pos} = pairs;
+    for (let i = 0, end = ids.length; i < end; i++) {
+      if (!buf[pos]) {
+        pos++;
+        continue;
+      }
+      let tags: Record<string, string> | undefined;
+      pairs.pos = pos;
+      for (let key; pairs.pos < length && (key = pairs.readVarint());) {
+        tags = this.withTag(tags, key, pairs.readVarint());
+      }
+      pos = pairs.pos;
+      if (tags && !Number.isNaN(lat[i] + lon[i])) {
+        into.addNode(ids[i], {lat: lat[i], lon: lon[i]}, tags);
       }
     }
+    pairs.pos = pos;
+  }
+
+  /** From the block's own units. A node off the Earth, as deleted ones are, gets NaN. */
+  private pointsOf(raw: Line): Line {
+    const {scale} = this;
+    const placed = (
+      values: number[],
+      offset: number,
+      limit: number,
+    ): number[] =>
+      scale === 1 &&
+      offset === 0 &&
+      Math.min(...values) >= -limit &&
+      Math.max(...values) <= limit
+        ? values
+        : values.map(value => {
+            const units = Math.trunc(offset + scale * value);
+            return Math.abs(units) <= limit ? units : NaN;
+          });
+    return {
+      lat: placed(raw.lat, this.latOffset, MAX_LAT),
+      lon: placed(raw.lon, this.lonOffset, MAX_LON),
+    };
   }
 
   /** Nodes, ways and relations number their fields alike: id, keys, values, then their own from 8. */
@@ -181,47 +195,59 @@ export class Block {
     into: MapEncoder,
   ): void {
     let id = 0;
-    let keys: number[] = [];
-    let values: number[] = [];
+    let keysAt = 0;
+    let valuesAt = 0;
     const own = [0, 0, 0];
     for (let field; (field = pbf.nextField(end));) {
       if (field === 1) {
         id = kind === 'nodes' ? pbf.readSVarint() : pbf.readVarint(true);
       } else if (field === 2) {
-        keys = readVarints(pbf);
+        keysAt = pbf.pos;
       } else if (field === 3) {
-        values = readVarints(pbf);
+        valuesAt = pbf.pos;
       } else if (field >= 8 && field <= 10) {
         own[field - 8] = pbf.pos;
       }
     }
-    let tags: Record<string, string> | undefined;
-    for (let i = 0; i < keys.length; i++) {
-      tags = this.withTag(tags, keys[i], values[i]);
-    }
-    const at = (field: number): PbfReader => {
-      pbf.pos = own[field];
-      return pbf;
-    };
+    const tags =
+      keysAt && valuesAt ? this.readTags(pbf, keysAt, valuesAt) : NO_TAGS;
     if (kind === 'ways') {
-      if (own[0] && into.needsWay(id, tags ?? NO_TAGS)) {
-        const refs = readDeltas(at(0));
+      if (own[0] && into.needsWay(id, tags)) {
+        const refs = readDeltas(at(pbf, own[0]), endOfField(pbf));
         const {lat, lon} = nodes.lineOf(refs);
-        into.addWay({id, tags: tags ?? NO_TAGS, nodes: refs, lat, lon});
+        into.addWay({id, tags, nodes: refs, lat, lon});
       }
     } else if (kind === 'nodes') {
-      const lat = at(0).readSVarint();
-      this.addNode(id, lat, at(1).readSVarint(), tags, nodes, into);
-    } else if (tags && tags.type !== 'route' && own.every(Boolean)) {
-      const roles = readVarints(at(0));
-      const types = readVarints(at(2));
-      const members = readDeltas(at(1)).map((ref, i) => ({
-        type: MEMBER_TYPES[types[i]],
-        ref,
-        role: this.string(roles[i]),
-      }));
+      const point = this.pointsOf({
+        lat: [at(pbf, own[0]).readSVarint()],
+        lon: [at(pbf, own[1]).readSVarint()],
+      });
+      nodes.addAll([id], point);
+      if (!Number.isNaN(point.lat[0] + point.lon[0])) {
+        into.addNode(id, {lat: point.lat[0], lon: point.lon[0]}, tags);
+      }
+    } else if (own.every(Boolean) && into.needsRelation(tags)) {
+      const roles = readVarints(at(pbf, own[0]));
+      const types = readVarints(at(pbf, own[2]));
+      const members = readDeltas(at(pbf, own[1]), endOfField(pbf)).map(
+        (ref, i) => ({
+          type: MEMBER_TYPES[types[i]],
+          ref,
+          role: this.string(roles[i]),
+        }),
+      );
       into.addRelation({id, tags, members});
     }
+  }
+
+  private readTags(pbf: PbfReader, keysAt: number, valuesAt: number): Tags {
+    const keys = readVarints(at(pbf, keysAt));
+    const end = endOfField(at(pbf, valuesAt));
+    let tags: Record<string, string> | undefined;
+    for (let i = 0; i < keys.length && pbf.pos < end; i++) {
+      tags = this.withTag(tags, keys[i], pbf.readVarint());
+    }
+    return tags ?? NO_TAGS;
   }
 
   private withTag(
@@ -229,25 +255,25 @@ export class Block {
     keyIndex: number,
     valueIndex: number,
   ): Record<string, string> | undefined {
-    let key = this.keys.get(keyIndex);
+    let key = this.keys[keyIndex];
     if (key === undefined) {
       key = this.string(keyIndex);
-      this.keys.set(keyIndex, (key = isReadKey(key) ? key : ''));
+      key = this.keys[keyIndex] = isReadKey(key) ? key : '';
     }
     if (key) {
-      (tags ??= {})[key] = this.string(valueIndex);
+      (tags ??= {})[key] = this.strings[valueIndex] ?? this.string(valueIndex);
     }
     return tags;
   }
 
   private string(index: number): string {
-    let string = this.strings.get(index);
+    let string = this.strings[index];
     if (string === undefined) {
       if (!(index < this.stringAt.length)) {
         throw new RangeError('A string is missing from its block.');
       }
       this.pbf.pos = this.stringAt[index];
-      this.strings.set(index, (string = this.pbf.readString()));
+      string = this.strings[index] = this.pbf.readString();
     }
     return string;
   }

@@ -7,6 +7,7 @@ import type {Box} from '../grid';
 import {Block, type ElementKind} from './Block';
 import {ExtractError} from './ExtractError';
 import {NodeStore} from './NodeStore';
+import {Overflow, type SaveCell, type Scratch} from './Overflow';
 import {type BlobRange, type ByteSource, listBlobs, openBlob} from './blobs';
 import {MAX_EXTRACT_BYTES} from './limits';
 
@@ -20,10 +21,14 @@ export interface ExtractHeader {
 
 export interface Extract extends ExtractHeader {
   encoder: MapEncoder;
+  /** Call once. */
+  saveCells(save: SaveCell): Promise<void>;
 }
 
 export interface ReadingHost {
   run: RunJob;
+  /** Without it, the unfinished cells all stay in memory. */
+  scratch?: Scratch;
   /** From 0 to 1. */
   onProgress(share: number): void;
 }
@@ -63,11 +68,26 @@ function* parsing<Result>(job: Job<Result>): Job<Result> {
 /** One attempt at reading the blocks: relations first, then nodes, then ways. */
 class Reading {
   readonly encoder = new MapEncoder();
+  readonly overflow: Overflow;
   private readonly nodes = new NodeStore();
   private indexed = false;
 
+  constructor(private readonly host: ReadingHost) {
+    this.overflow = new Overflow(this.encoder, host.run, host.scratch);
+  }
+
   /** Reads the wanted kinds, and returns every kind that the block holds. */
-  *read(blob: Uint8Array, wanted: ElementKind[]): Job<ElementKind[]> {
+  async read(blob: Uint8Array, wanted: ElementKind[]): Promise<ElementKind[]> {
+    const kinds = await this.host.run(parsing(this.parse(blob, wanted)));
+    await this.overflow.relieve();
+    return kinds;
+  }
+
+  close(): Job<void> {
+    return this.encoder.close(id => this.nodes.locate(id));
+  }
+
+  private *parse(blob: Uint8Array, wanted: ElementKind[]): Job<ElementKind[]> {
     const block = yield* Block.open(yield* openBlob(blob));
     for (const group of block.groups) {
       if (wanted.includes(group.kind)) {
@@ -80,18 +100,14 @@ class Reading {
     }
     return block.groups.map(group => group.kind);
   }
-
-  *close(): Job<MapEncoder> {
-    yield* this.encoder.close(id => this.nodes.locate(id));
-    return this.encoder;
-  }
 }
 
 /** Reads an `.osm.pbf` file a block at a time. Rejects with an `ExtractError` that names the cause. */
 export async function readExtract(
   file: ByteSource,
-  {run, onProgress}: ReadingHost,
+  host: ReadingHost,
 ): Promise<Extract> {
+  const {run, onProgress} = host;
   if (file.size > MAX_EXTRACT_BYTES) {
     throw new ExtractError('tooLarge');
   }
@@ -102,9 +118,9 @@ export async function readExtract(
 
   /** Nearly every file has its nodes first and its relations last. Null if this one has not. */
   async function readSorted(): Promise<Reading | null> {
-    const reading = new Reading();
+    const reading = new Reading(host);
     const read = async (i: number, ...wanted: ElementKind[]) =>
-      run(parsing(reading.read(await bytesOf(blobs[i]), wanted)));
+      reading.read(await bytesOf(blobs[i]), wanted);
     let last = blobs.length - 1;
     while (
       last >= 0 &&
@@ -126,11 +142,11 @@ export async function readExtract(
   }
 
   async function readInPasses(): Promise<Reading> {
-    const reading = new Reading();
+    const reading = new Reading(host);
     const passes: ElementKind[][] = [['relations', 'nodes'], ['ways']];
     for (const [pass, wanted] of passes.entries()) {
       for (const blob of blobs) {
-        await run(parsing(reading.read(await bytesOf(blob), wanted)));
+        await reading.read(await bytesOf(blob), wanted);
         onProgress((pass + blob.offset / file.size) / passes.length);
       }
     }
@@ -138,9 +154,10 @@ export async function readExtract(
   }
 
   const reading = (await readSorted()) ?? (await readInPasses());
-  const encoder = await run(parsing(reading.close()));
+  await run(parsing(reading.close()));
+  const {encoder, overflow} = reading;
   if (encoder.keys('roads').length === 0) {
     throw new ExtractError('noRoads');
   }
-  return {...header, encoder};
+  return {...header, encoder, saveCells: overflow.saveCells.bind(overflow)};
 }

@@ -1,7 +1,7 @@
 import {PbfReader, PbfWriter} from 'pbf';
 
 import type {Tags} from '../cell';
-import {offsetColumn} from '../encode/Column';
+import {type Movable, joinBytes, offsetColumn} from '../encode/Column';
 
 /**
  * `text` holds each distinct string once. Entry `i` has the bytes of `tagPairs`
@@ -13,21 +13,36 @@ interface TagTable<Starts> {
   text: Uint8Array;
 }
 
-export class TagWriter {
-  private readonly starts = offsetColumn();
-  private readonly pairs = new PbfWriter();
+export class TagWriter implements Movable {
+  readonly starts = offsetColumn();
+  private pairs = new PbfWriter();
+  private pairsMoved = 0;
   private readonly text = new PbfWriter();
   private readonly offsets = new Map<string, number>();
 
   add(tags: Tags, keeps: (key: string) => boolean): void {
+    const {pairs, offsets} = this;
     for (const key in tags) {
       const value = tags[key];
       if (value !== undefined && keeps(key)) {
-        this.pairs.writeVarint(this.offsetOf(key));
-        this.pairs.writeVarint(this.offsetOf(value));
+        pairs.writeVarint(offsets.get(key) ?? this.offsetOf(key));
+        pairs.writeVarint(offsets.get(value) ?? this.offsetOf(value));
       }
     }
-    this.starts.push(this.pairs.pos);
+    this.starts.push(this.pairsMoved + pairs.pos);
+  }
+
+  moveOut(): Uint8Array {
+    const bytes = this.pairs.finish();
+    this.pairs = new PbfWriter();
+    this.pairsMoved += bytes.length;
+    return bytes;
+  }
+
+  moveBack(parts: Uint8Array[]): void {
+    this.pairs = new PbfWriter(joinBytes(parts));
+    this.pairs.pos = this.pairsMoved;
+    this.pairsMoved = 0;
   }
 
   finish(): TagTable<Int32Array> {

@@ -1,26 +1,12 @@
 import {toKmh} from '@/engine/geo/units';
 
 import {NodeFlag, ROAD_CLASSES, type Tags, WayFlag} from '../cell';
-
-type Access = 'open' | 'endsOnly' | 'closed';
-type Side = '' | ':forward' | ':backward';
-
-/** From the most specific to the least; the first one present decides. */
-const CAR_KEYS = ['motorcar', 'motor_vehicle', 'vehicle', 'access'];
-const accessKeys = (side: Side): string[] =>
-  CAR_KEYS.flatMap(key => (side ? [key + side, key] : key));
-const ACCESS_KEYS = {
-  '': accessKeys(''),
-  ':forward': accessKeys(':forward'),
-  ':backward': accessKeys(':backward'),
-};
-
-const OPEN =
-  /(^|;) *(yes|permissive|designated|official|public|unknown) *(;|$)/;
-const ENDS_ONLY =
-  /(^|;) *(destination|private|customers?|delivery|permit|residents|restricted) *(;|$)/;
-const CLOSED =
-  /(^|;) *(no|agricultural|forestry|emergency|psv|bus|taxi|military) *(;|$)/;
+import {
+  carAccess,
+  hasAccessTags,
+  isBarredAtTimes,
+  takesCars,
+} from './permission';
 
 const YARDS = new Set(['driveway', 'parking_aisle', 'drive-through']);
 const PASSABLE_BARRIERS = new Set([
@@ -52,31 +38,10 @@ export const HIGHWAY_CLASSES = new Map<string, number>([
 export const isMajor = (roadClass: number): boolean =>
   roadClass <= LAST_MAJOR_CLASS || roadClass === FERRY;
 
-function carAccess(tags: Tags, side: Side, keyCount = Infinity): Access | null {
-  const keys = ACCESS_KEYS[side];
-  for (let i = 0; i < keys.length && i < keyCount; i++) {
-    const value = tags[keys[i]];
-    if (value !== undefined) {
-      if (OPEN.test(value)) {
-        return 'open';
-      }
-      if (ENDS_ONLY.test(value)) {
-        return 'endsOnly';
-      }
-      if (CLOSED.test(value)) {
-        return 'closed';
-      }
-    }
-  }
-  return null;
-}
-
 /** The way's index in `ROAD_CLASSES`, or undefined if it is no road. */
 export function roadClassOf(tags: Tags): number | undefined {
   if (tags.route === 'ferry') {
-    // A bare `access=yes` says nothing about a car deck.
-    const access = carAccess(tags, '', CAR_KEYS.indexOf('access'));
-    return access && access !== 'closed' ? FERRY : undefined;
+    return takesCars(tags) ? FERRY : undefined;
   }
   return tags.highway === undefined || tags.area === 'yes'
     ? undefined
@@ -121,7 +86,7 @@ const DIRECTIONS = [
   {
     side: ':forward',
     against: 'backward',
-    barredAtTimes: /(^|;) *-1 *@/,
+    againstAtTimes: /(^|;) *(-1|reverse|reversible) *@/i,
     tollKey: 'toll:forward',
     drive: WayFlag.forward,
     endsOnly: WayFlag.endsOnlyForward,
@@ -130,7 +95,7 @@ const DIRECTIONS = [
   {
     side: ':backward',
     against: 'forward',
-    barredAtTimes: /(^|;) *yes *@/i,
+    againstAtTimes: /(^|;) *(yes|1|true|reversible) *@/i,
     tollKey: 'toll:backward',
     drive: WayFlag.backward,
     endsOnly: WayFlag.endsOnlyBackward,
@@ -140,7 +105,12 @@ const DIRECTIONS = [
 
 export function wayFlagsOf(tags: Tags): number {
   const oneway = onewayOf(tags);
-  const timed = tags['oneway:conditional'];
+  const timedOneway =
+    tags['oneway:motorcar:conditional'] ??
+    tags['oneway:motor_vehicle:conditional'] ??
+    tags['oneway:vehicle:conditional'] ??
+    tags['oneway:conditional'];
+  const ruled = hasAccessTags(tags);
   let flags =
     (oneway === 'forward' || oneway === 'backward' ? WayFlag.oneway : 0) |
     (tags.highway?.endsWith('_link') ? WayFlag.link : 0) |
@@ -150,13 +120,15 @@ export function wayFlagsOf(tags: Tags): number {
     (YARDS.has(tags.service ?? '') ? WayFlag.yard : 0);
   for (const direction of DIRECTIONS) {
     const access =
-      carAccess(tags, direction.side) ??
+      (ruled ? carAccess(tags, direction.side) : null) ??
       (tags.service === 'emergency_access' ? 'closed' : 'open');
     if (oneway !== direction.against && access !== 'closed') {
       const avoided =
         access === 'endsOnly' ||
         oneway === 'reversible' ||
-        (timed !== undefined && direction.barredAtTimes.test(timed));
+        (ruled && isBarredAtTimes(tags, direction.side)) ||
+        (timedOneway !== undefined &&
+          direction.againstAtTimes.test(timedOneway));
       flags |= direction.drive | (avoided ? direction.endsOnly : 0);
     }
     if (isSet(tags['toll:motorcar'] ?? tags[direction.tollKey] ?? tags.toll)) {
@@ -184,6 +156,7 @@ function barrierFlags(barrier: string, tags: Tags): number {
 
 export const nodeFlagsOf = (tags: Tags): number =>
   (tags.barrier ? barrierFlags(tags.barrier, tags) : 0) |
+  (tags.barrier && isBarredAtTimes(tags, '') ? NodeFlag.endsOnly : 0) |
   (tags.barrier === 'toll_booth' || tags.highway === 'toll_gantry'
     ? NodeFlag.toll
     : 0) |

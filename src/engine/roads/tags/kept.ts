@@ -33,7 +33,7 @@ const NAMES =
 const ROAD = `${NAMES}|highway|ref|junction(:ref)?|destination.*|layer|duration|(source:|zone:)?maxspeed.*|zone:traffic|lanes(:forward|:backward|:both_ways)?|turn(:forward|:backward)?|.*:lanes(:forward|:backward|:both_ways)?`;
 const PLACE = `${NAMES}|${PLACE_KEYS.join('|')}|highway|addr:(housenumber|housename|street|place|city|district|suburb|postcode|full)(:(zh.*|en))?|brand(:(zh.*|en))?|population|iata|station`;
 const READ_ONLY =
-  'type|route|area|service|tunnel|bridge|barrier|kerb|bollard|height|building:levels|(access|vehicle|motor_vehicle|motorcar)(:forward|:backward)?|oneway.*|toll.*|restriction.*|except|enforcement';
+  'type|route|area|service|tunnel|bridge|barrier|kerb|bollard|height|building:levels|(access|vehicle|motor_vehicle|motorcar)(:forward|:backward)?(:conditional)?|oneway.*|toll.*|restriction.*|except|enforcement';
 
 /** Remembers its answers, since a map has few distinct keys. */
 function keyTest(pattern: string): (key: string) => boolean {
