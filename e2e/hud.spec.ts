@@ -50,7 +50,7 @@ test('the corner ignores a stray touch, and exits at a tap once the phone is lif
   await expect(page.getByText('Hold to leave')).toBeVisible();
   await phone.wait(3);
   await expect(page.getByText('Hold to leave')).toBeHidden();
-  await expect(page.getByText('HUD options')).toBeHidden();
+  await expect(page.getByText('Exit HUD')).toBeHidden();
   await expect(speed).toBeVisible();
 
   await hold(phone, 60, 1);
@@ -119,4 +119,24 @@ test('a parked HUD changes nothing on the screen but for a 2 px shift each minut
   await phone.wait(60);
   const after = await glass.boundingBox();
   expect(Math.hypot(after.x - before.x, after.y - before.y)).toBeCloseTo(2);
+});
+
+test('a screen that faces the wrong way says where the phone goes, and then leaves the glass dark', async ({
+  page,
+  phone,
+}) => {
+  const hint = page.getByText('Lay the phone sideways on the dashboard');
+  await page.setViewportSize({width: 390, height: 844});
+  await phone.moveTo(PARKED);
+  await phone.open('/hud', {clock: true});
+  await expect(hint).toBeVisible();
+
+  await phone.tap('View as in the glass');
+  await phone.skip(11);
+  await expect(page.getByText('This is what you see')).toBeVisible();
+  await hold(phone, 0, 2.4);
+  await expect(page.getByTestId('hud-hint')).toBeHidden();
+  await hold(phone, 60, 1);
+  await expect(page.getByRole('button', {name: 'HUD options'})).toBeVisible();
+  await expect(page.getByTestId('hud-hint')).toBeHidden();
 });

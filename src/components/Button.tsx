@@ -45,7 +45,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
-        Icon && <Icon size={20} color={color} />
+        Icon && <Icon size={20} color={color} style={{flexShrink: 0}} />
       )}
       <Label
         weight="bold"

@@ -35,7 +35,7 @@ export function Chip({
         'max-w-[280px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
         selected ? 'border-accent bg-tint' : 'border-outline',
       )}>
-      {Icon && <Icon size={16} color={colors.accent} />}
+      {Icon && <Icon size={16} color={colors.accent} style={{flexShrink: 0}} />}
       <Label
         weight="medium"
         numberOfLines={1}

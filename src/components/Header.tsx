@@ -29,6 +29,7 @@ export function Header({
           role="heading"
           weight="bold"
           numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
           className="flex-1 text-xl">
           {title}
         </Label>

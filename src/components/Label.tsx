@@ -16,7 +16,7 @@ export function Label({
   return (
     <Text
       maxFontSizeMultiplier={2}
-      className={classes('text-base text-ink', className)}
+      className={classes('min-w-0 text-base text-ink', className)}
       style={[useTypeface(weight), style]}
       {...props}
     />

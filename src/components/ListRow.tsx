@@ -40,15 +40,20 @@ export function ListRow({
   const content = (
     <>
       {Icon && <Icon size={20} color={danger ? colors.danger : colors.faint} />}
-      <View className="flex-1 gap-0.5">
-        <Label className={classes(danger && 'text-danger')}>{title}</Label>
-        {!!detail && <Label className="text-sm text-muted">{detail}</Label>}
+      {/* A value that leaves the title too little room goes under it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3.5">
+        <View
+          className={classes(
+            'gap-0.5',
+            value && !detail ? 'max-w-full grow' : 'min-w-[55%] flex-1',
+          )}>
+          <Label className={classes(danger && 'text-danger')}>{title}</Label>
+          {!!detail && <Label className="text-sm text-muted">{detail}</Label>}
+        </View>
+        {!!value && (
+          <Label className="max-w-full text-[15px] text-muted">{value}</Label>
+        )}
       </View>
-      {!!value && (
-        <Label className="max-w-[50%] text-right text-[15px] text-muted">
-          {value}
-        </Label>
-      )}
       {locked && <Lock size={16} color={colors.faint} />}
       {onPress && end === undefined && (
         <ChevronRight size={18} color={colors.faint} />

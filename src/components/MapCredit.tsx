@@ -17,7 +17,9 @@ export function MapCredit({className}: {className?: string}): ReactElement {
       label={t('mapCredit')}
       onPress={() => Linking.openURL(COPYRIGHT_URL)}
       className={classes('justify-center px-5', className)}>
-      <Label className="text-xs text-muted">{t('mapCredit')}</Label>
+      <Label maxFontSizeMultiplier={1.3} className="text-xs text-muted">
+        {t('mapCredit')}
+      </Label>
     </Tappable>
   );
 }

@@ -37,7 +37,7 @@ export function SliderRow({
   const notchOf = (at: number): number => 1 + Math.round((at - min) / step);
   return (
     <View className="gap-1 px-5 py-1.5">
-      <View className="flex-row justify-between gap-3">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
         <Label className="shrink">{title}</Label>
         <Label weight="bold">{reading}</Label>
       </View>

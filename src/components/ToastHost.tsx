@@ -43,7 +43,7 @@ export function ToastHost(): ReactElement | null {
   return (
     <View
       role="status"
-      className="absolute left-5 right-5 min-h-12 flex-row items-center gap-3 rounded-xl bg-ink px-4"
+      className="absolute min-h-12 w-[90%] max-w-[680px] self-center flex-row items-center gap-3 rounded-xl bg-ink px-4"
       style={{
         bottom: bottom + Math.max(ABOVE_FOOTER, keyboard + ABOVE_KEYBOARD),
         pointerEvents: action ? 'auto' : 'none',

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
+import {ButtonRow} from '@/components/ButtonRow';
 import {Label} from '@/components/Label';
 
 import {Sheet, type SheetState} from './Sheet';
@@ -28,20 +29,18 @@ export function ConfirmSheet({
       {...state}
       title={title}
       footer={
-        <>
+        <ButtonRow>
           <Button
             look="secondary"
             title={decline ?? t('cancel')}
-            className="flex-1"
             onPress={state.onClose}
           />
           <Button
             look={danger ? 'danger' : 'primary'}
             title={confirm}
-            className="flex-1"
             onPress={onConfirm}
           />
-        </>
+        </ButtonRow>
       }>
       <Label className="px-5 text-muted">{message}</Label>
     </Sheet>

@@ -36,28 +36,32 @@ export function PlaceRow({
         onPress={onPress}
         onLongPress={onLongPress}>
         {Icon && <Icon size={20} color={colors.faint} />}
-        <View className="flex-1 gap-0.5">
-          <Label numberOfLines={2} className="text-[17px]">
-            {parts.map(({text, matched}, index) =>
-              matched ? (
-                <Label
-                  key={index}
-                  weight="bold"
-                  className="text-[17px] text-accent">
-                  {text}
-                </Label>
-              ) : (
-                text
-              ),
-            )}
-          </Label>
-          {!!detail && (
-            <Label numberOfLines={2} className="text-sm text-muted">
-              {detail}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3.5">
+          <View className="min-w-[55%] flex-1 gap-0.5">
+            <Label numberOfLines={2} className="text-[17px]">
+              {parts.map(({text, matched}, index) =>
+                matched ? (
+                  <Label
+                    key={index}
+                    weight="bold"
+                    className="text-[17px] text-accent">
+                    {text}
+                  </Label>
+                ) : (
+                  text
+                ),
+              )}
             </Label>
+            {!!detail && (
+              <Label numberOfLines={2} className="text-sm text-muted">
+                {detail}
+              </Label>
+            )}
+          </View>
+          {!!distance && (
+            <Label className="text-sm text-muted">{distance}</Label>
           )}
         </View>
-        {!!distance && <Label className="text-sm text-muted">{distance}</Label>}
       </Tappable>
       <View className={end === undefined ? 'w-3' : 'w-11'}>{end}</View>
     </View>

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
 import {Button} from '@/components/Button';
+import {ButtonRow} from '@/components/ButtonRow';
 import {Chip} from '@/components/Chip';
 import {ChoiceChips} from '@/components/ChoiceChips';
 import {IconButton} from '@/components/IconButton';
@@ -55,19 +56,14 @@ export function CalibrationScreen({
         />
       }
       footer={
-        <>
+        <ButtonRow>
           <Button
             look="secondary"
             title={t('calibration.showOnGlass')}
-            className="flex-1"
             onPress={() => setOnGlass(true)}
           />
-          <Button
-            title={t('common:save')}
-            className="flex-1"
-            onPress={calibration.save}
-          />
-        </>
+          <Button title={t('common:save')} onPress={calibration.save} />
+        </ButtonRow>
       }>
       <Preview setup={draft} />
       <ScrollView tabIndex={0}>

@@ -14,14 +14,14 @@ import {BluetoothSection} from './sections/BluetoothSection';
 import {ShortcutsSection} from './sections/ShortcutsSection';
 
 export function CarLaunchScreen(): ReactElement {
-  const {t} = useTranslation('native');
+  const {t} = useTranslation(['native', 'settings']);
   const [{autoStart}, changeSettings] = useAtom(settingsAtom);
   return (
     <Page title={t('car.title')}>
       <Section first>
         <SwitchRow
-          title={t('car.autoStart')}
-          detail={t('car.autoStartDetail')}
+          title={t('settings:car.autoStart')}
+          detail={t('settings:car.autoStartDetail')}
           value={autoStart}
           onChange={value => changeSettings({autoStart: value})}
         />

@@ -10,6 +10,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {profilesAtom} from '@/atoms/profiles';
 import {openPromptAtom} from '@/atoms/prompts';
 import {Button} from '@/components/Button';
+import {ButtonRow} from '@/components/ButtonRow';
 import {useLayFlat} from '@/hooks/useLayFlat';
 import {usePro} from '@/hooks/usePro';
 import {useStartDrive} from '@/hooks/useStartDrive';
@@ -64,21 +65,19 @@ export function HomeScreen(): ReactElement {
               {offer && <ResumeCard {...offer} />}
               {!isSetUp && <SetUpCard />}
               <PlacesSection />
-              <View className="flex-row flex-wrap gap-3">
+              <ButtonRow>
                 <Button
                   title={t('freeDrive')}
                   icon={Gauge}
-                  className="min-w-[45%] grow"
                   onPress={() => startDrive({kind: 'free'})}
                 />
                 <Button
                   title={t('demoDrive')}
                   icon={Play}
                   look="secondary"
-                  className="min-w-[45%] grow"
                   onPress={() => startDrive({kind: 'demo'})}
                 />
-              </View>
+              </ButtonRow>
             </View>
             <MenuSection />
           </View>

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View, useWindowDimensions} from 'react-native';
 
 import {Button} from '@/components/Button';
+import {ButtonRow} from '@/components/ButtonRow';
 import {Label} from '@/components/Label';
 import {OverviewMap} from '@/components/OverviewMap';
 import {Page} from '@/components/Page';
@@ -65,7 +66,7 @@ export function RoutePreview({
         title={destination.label}
         header={isNarrow && star}
         footer={
-          <>
+          <ButtonRow>
             {secondsLeft !== null && (
               <Button
                 look="secondary"
@@ -81,10 +82,9 @@ export function RoutePreview({
               }
               icon={isPro ? Navigation : Lock}
               disabled={isPointless(status)}
-              className="flex-1"
               onPress={start}
             />
-          </>
+          </ButtonRow>
         }>
         <View style={{height: clamp(height - AROUND_MAP_PX, ...MAP_HEIGHT_PX)}}>
           <OverviewMap

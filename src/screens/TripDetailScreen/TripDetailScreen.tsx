@@ -59,7 +59,10 @@ export function TripDetailScreen({
         />
       }>
       <Section first>
-        <Label weight="bold" className="px-5 py-3 text-4xl text-accent">
+        <Label
+          weight="bold"
+          maxFontSizeMultiplier={1.3}
+          className="px-5 py-3 text-4xl text-accent">
           {format.mileage(trip.distanceM).text}
         </Label>
         <ListRow

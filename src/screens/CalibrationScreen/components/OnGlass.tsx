@@ -65,7 +65,7 @@ export function OnGlass({
               />
             ))}
           </View>
-          <View className="flex-row gap-2">
+          <View className="shrink flex-row flex-wrap gap-2">
             <GlassButton
               title={t('calibration.flip')}
               onPress={() => onChange(flipped(setup))}

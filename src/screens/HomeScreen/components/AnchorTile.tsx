@@ -15,11 +15,13 @@ import {useJourney} from '../useJourney';
 export function AnchorTile({
   kind,
   place,
+  className,
   onPress,
   onOptions,
 }: {
   kind: Anchor;
   place?: Place;
+  className?: string;
   onPress: () => void;
   onOptions?: () => void;
 }): ReactElement {
@@ -29,7 +31,7 @@ export function AnchorTile({
   const name = t(`kind.${kind}`);
   const detail = useJourney(place) ?? place?.label ?? t('tapToSet');
   return (
-    <View className="flex-1">
+    <View className={className}>
       <Tappable
         label={`${name}, ${detail}`}
         className="min-h-[112px] grow justify-between gap-3 rounded-[14px] bg-tint p-4"

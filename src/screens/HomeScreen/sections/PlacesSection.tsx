@@ -3,11 +3,12 @@ import {useAtomValue} from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 
 import {anchorsAtom, favoritesAtom} from '@/atoms/places';
 import {Chip} from '@/components/Chip';
 import {IconButton} from '@/components/IconButton';
+import {classes} from '@/components/classes';
 import {PlaceOptionsSheet} from '@/components/places/PlaceOptionsSheet';
 import {PLACE_ICONS} from '@/components/places/placeIcons';
 import {useGoTo} from '@/hooks/useGoTo';
@@ -18,6 +19,8 @@ import {AnchorTile} from '../components/AnchorTile';
 
 /** Two or three rows, so that Free drive stays on the first screenful. */
 const FAVORITES_SHOWN = 5;
+/** At the usual text size. Any narrower, a tile would break its name in two. */
+const TILES_ABREAST_FROM_PX = 240;
 
 export function PlacesSection(): ReactElement {
   const {t} = useTranslation(['home', 'places']);
@@ -26,12 +29,14 @@ export function PlacesSection(): ReactElement {
   const favorites = useAtomValue(favoritesAtom);
   const named = usePlaceNames();
   const goTo = useGoTo();
+  const {width, fontScale} = useWindowDimensions();
+  const stacked = width / fontScale < TILES_ABREAST_FROM_PX;
   const [held, setHeld] = useState<Place>();
   const add = (saveAs: PlaceKind): void =>
     navigation.navigate('Search', {saveAs});
   return (
     <View className="gap-3">
-      <View className="flex-row gap-3">
+      <View className={classes('gap-3', !stacked && 'flex-row')}>
         {ANCHORS.map(kind => {
           const place = anchors[kind];
           return (
@@ -39,6 +44,7 @@ export function PlacesSection(): ReactElement {
               key={kind}
               kind={kind}
               place={place}
+              className={stacked ? undefined : 'flex-1'}
               onPress={() => (place ? goTo(named(place)) : add(kind))}
               onOptions={place && (() => setHeld(place))}
             />

@@ -21,7 +21,7 @@ export function SearchSection(): ReactElement {
   const name = useAtomValue(activeProfileAtom).name || t('common:myCar');
   return (
     <View className="gap-3 px-5 pb-6 pt-3">
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Label
           role="heading"
           weight="bold"
@@ -30,10 +30,10 @@ export function SearchSection(): ReactElement {
         </Label>
         <Tappable
           label={t('car', {name})}
-          className="max-w-[50%] justify-center"
+          className="max-w-full justify-center"
           onPress={() => navigation.navigate('CarProfiles')}>
           <View className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-[#0A4FA8] px-3">
-            <Car size={16} color={colors.white} />
+            <Car size={16} color={colors.white} style={{flexShrink: 0}} />
             <Label
               weight="medium"
               numberOfLines={1}

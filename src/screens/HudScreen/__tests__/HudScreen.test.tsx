@@ -172,6 +172,23 @@ test('a stale gauge disappears, and the shift bar speaks up near the redline', a
   expect(labelOf('coolant')).toBeUndefined();
 });
 
+test('the next limit goes before its distance would read 0', async () => {
+  const {show} = await openHud();
+  const limit = {kind: 'posted', value: 30, unit: 'kmh', variable: false};
+  await show({nextLimit: {limit, distanceM: 12}});
+  expect(screen.getByLabelText(/^Speed limit 30.*in 10/)).toBeTruthy();
+  await show({nextLimit: {limit, distanceM: 4}});
+  expect(screen.queryByTestId('hud-next-limit')).toBeNull();
+});
+
+test('at the turn the countdown says so, where it would read 0', async () => {
+  const {show} = await openHud();
+  await show({toTurnM: 8});
+  expect(labelOf('countdown')).toBe('10 m');
+  await show({toTurnM: 3});
+  expect(labelOf('countdown')).toBe('Now');
+});
+
 test('a wrong datum is named, and one tap declares the right one', async () => {
   const {services, show} = await openHud();
   const declare = jest

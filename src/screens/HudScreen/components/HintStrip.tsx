@@ -15,8 +15,12 @@ export function HintStrip({
     <View
       testID="hud-hint"
       className="flex-row flex-wrap items-center justify-center gap-x-4 gap-y-2 px-4 pb-1.5">
-      <Label className="text-center text-[15px] text-white">{message}</Label>
-      <View className="flex-row gap-3">{children}</View>
+      <Label className="shrink text-center text-[15px] text-white">
+        {message}
+      </Label>
+      <View className="max-w-full flex-row flex-wrap justify-center gap-3">
+        {children}
+      </View>
     </View>
   );
 }

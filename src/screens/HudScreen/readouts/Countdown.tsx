@@ -26,7 +26,7 @@ const read: Reader<(Quantity & {estimated: boolean}) | null> = (
     ? {...format.distance(guidance.next.distanceM), estimated: !!car?.estimated}
     : null;
 
-/** The figure grows leftward from its unit, which stays put. */
+/** The figure grows leftward from its unit, which stays put. At the turn it gives way to a word. */
 export function Countdown({width, height}: Size): ReactElement | null {
   const {t} = useTranslation('hud');
   const distance = useReading(read);
@@ -49,6 +49,13 @@ export function Countdown({width, height}: Size): ReactElement | null {
     width / (FIGURE_WIDTH + GAP + UNIT_WIDTH),
   );
   const color = estimated ? soft : main;
+  if (value === '0' && !estimated) {
+    return (
+      <Readout name="countdown" label={t('now')}>
+        <GlassText text={t('now')} {...{size, width, color}} />
+      </Readout>
+    );
+  }
   return (
     <Readout
       name="countdown"

@@ -12,15 +12,20 @@ import {type Reader, useReading} from '../hooks/useReading';
 import {Ahead} from './Ahead';
 import {limitLabel} from './limitLabel';
 
+/** Any nearer, the count would read 0 while the limit has yet to change. */
+const AT_THE_SIGN_M = 10;
+
 const read: Reader<{sign: Sign; distance: string} | null> = (
   {nextLimit, region},
   format,
   get,
 ) =>
-  nextLimit && {
-    sign: signFor(nextLimit.limit, region?.country, get(unitsAtom)),
-    distance: format.distance(nextLimit.distanceM).text,
-  };
+  nextLimit && nextLimit.distanceM >= AT_THE_SIGN_M
+    ? {
+        sign: signFor(nextLimit.limit, region?.country, get(unitsAtom)),
+        distance: format.distance(nextLimit.distanceM).text,
+      }
+    : null;
 
 export function NextLimit(room: Size): ReactElement | null {
   const {t} = useTranslation(['hud', 'common']);

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
+import {ButtonRow} from '@/components/ButtonRow';
 import {Label} from '@/components/Label';
 import {Page} from '@/components/Page';
 import {TextField} from '@/components/TextField';
@@ -19,19 +20,14 @@ export function PlaceForm({place}: {place: Place}): ReactElement {
     <Page
       title={t(place.kind === 'favorite' ? 'edit.title' : `kind.${place.kind}`)}
       footer={
-        <>
+        <ButtonRow>
           <Button
             look="danger"
             title={t('common:delete')}
-            className="flex-1"
             onPress={form.remove}
           />
-          <Button
-            title={t('common:save')}
-            className="flex-1"
-            onPress={form.save}
-          />
-        </>
+          <Button title={t('common:save')} onPress={form.save} />
+        </ButtonRow>
       }>
       <View className="gap-2 px-5 pb-4 pt-1">
         <TextField

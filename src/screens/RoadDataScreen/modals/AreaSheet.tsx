@@ -2,6 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
+import {ButtonRow} from '@/components/ButtonRow';
 import {useServices} from '@/hooks/useServices';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
 import {Sheet} from '@/modals/Sheet';
@@ -32,19 +33,14 @@ export function AreaSheet({
           step === 'toConfirm' ? setStep('confirm') : onHidden()
         }
         footer={
-          <>
+          <ButtonRow>
             <Button
               look="danger"
               title={t('common:delete')}
-              className="flex-1"
               onPress={() => setStep('toConfirm')}
             />
-            <Button
-              title={t('common:done')}
-              className="flex-1"
-              onPress={close}
-            />
-          </>
+            <Button title={t('common:done')} onPress={close} />
+          </ButtonRow>
         }>
         <DatumChoice sourceId={area.id} datum={area.datum} />
       </Sheet>

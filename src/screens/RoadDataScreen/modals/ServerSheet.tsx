@@ -5,6 +5,7 @@ import {View} from 'react-native';
 
 import {settingsAtom} from '@/atoms/settings';
 import {Button} from '@/components/Button';
+import {ButtonRow} from '@/components/ButtonRow';
 import {Label} from '@/components/Label';
 import {TextField} from '@/components/TextField';
 import {Sheet} from '@/modals/Sheet';
@@ -35,21 +36,16 @@ export function ServerSheet({onHidden}: {onHidden: () => void}): ReactElement {
       onClose={() => setVisible(false)}
       onHidden={onHidden}
       footer={
-        <>
+        <ButtonRow>
           {roadServerUrl !== DEFAULT_ROAD_SERVER && (
             <Button
               look="secondary"
               title={t('server.useDefault')}
-              className="flex-1"
               onPress={() => save(DEFAULT_ROAD_SERVER)}
             />
           )}
-          <Button
-            title={t('common:save')}
-            className="flex-1"
-            onPress={() => save(text)}
-          />
-        </>
+          <Button title={t('common:save')} onPress={() => save(text)} />
+        </ButtonRow>
       }>
       <View className="gap-3 px-5">
         <TextField

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import {localeAtom, settingsAtom} from '@/atoms/settings';
 import {Button} from '@/components/Button';
+import {ButtonRow} from '@/components/ButtonRow';
 import {Label} from '@/components/Label';
 import {ProgressBar} from '@/components/ProgressBar';
 import {useCountdown} from '@/hooks/useCountdown';
@@ -58,15 +59,14 @@ export function VoiceOffer({
       </View>
       <ProgressBar label={countdown} fraction={seconds / CHOSEN_AFTER_S} />
       <Label className="text-sm text-muted">{countdown}</Label>
-      <View className="flex-row gap-3">
+      <ButtonRow>
         <Button
           look="secondary"
           title={t('common:cancel')}
-          className="flex-1"
           onPress={onCancel}
         />
-        <Button title={t('voice.now')} className="flex-1" onPress={onChoose} />
-      </View>
+        <Button title={t('voice.now')} onPress={onChoose} />
+      </ButtonRow>
     </View>
   );
 }

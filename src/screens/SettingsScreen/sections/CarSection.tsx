@@ -11,13 +11,13 @@ import {SwitchRow} from '@/components/SwitchRow';
 import {SettingSwitch} from '../components/SettingSwitch';
 
 export function CarSection(): ReactElement {
-  const {t} = useTranslation('settings');
+  const {t} = useTranslation(['settings', 'roads', 'native']);
   const navigation = useNavigation();
   const [{appleMainlandDatum}, change] = useAtom(settingsAtom);
   return (
     <Section title={t('car.title')}>
       <ListRow
-        title={t('car.roadData')}
+        title={t('roads:title')}
         detail={t('car.roadDataDetail')}
         onPress={() => navigation.navigate('RoadData')}
       />
@@ -27,7 +27,7 @@ export function CarSection(): ReactElement {
         detail={t('car.autoStartDetail')}
       />
       <ListRow
-        title={t('car.launch')}
+        title={t('native:car.title')}
         onPress={() => navigation.navigate('CarLaunch')}
       />
       <SwitchRow

@@ -1,9 +1,11 @@
 import {useAtom} from 'jotai';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {settingsAtom} from '@/atoms/settings';
 import {ChoiceChips} from '@/components/ChoiceChips';
+import {Label} from '@/components/Label';
 import {ListRow} from '@/components/ListRow';
 import {Section} from '@/components/Section';
 import {LANGUAGE_NAMES} from '@/models/Language';
@@ -16,20 +18,18 @@ export function GeneralSection(): ReactElement {
   const [choosing, setChoosing] = useState(false);
   return (
     <Section>
-      <ListRow
-        title={t('units')}
-        end={
-          <ChoiceChips
-            label={t('units')}
-            value={units}
-            choices={[
-              {value: 'kmh', title: t('common:unit.kmh')},
-              {value: 'mph', title: t('common:unit.mph')},
-            ]}
-            onChange={chosen => change({units: chosen})}
-          />
-        }
-      />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-5 py-1">
+        <Label>{t('units')}</Label>
+        <ChoiceChips
+          label={t('units')}
+          value={units}
+          choices={[
+            {value: 'kmh', title: t('common:unit.kmh')},
+            {value: 'mph', title: t('common:unit.mph')},
+          ]}
+          onChange={chosen => change({units: chosen})}
+        />
+      </View>
       <ListRow
         title={t('language')}
         value={

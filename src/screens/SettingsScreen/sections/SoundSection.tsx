@@ -11,14 +11,14 @@ import {SettingSwitch} from '../components/SettingSwitch';
 const VOLUME = {min: 0.1, max: 1, step: 0.1};
 
 export function SoundSection(): ReactElement {
-  const {t} = useTranslation('settings');
+  const {t} = useTranslation(['settings', 'hud']);
   const [{voiceVolume}, change] = useAtom(settingsAtom);
   return (
     <Section title={t('sound.title')}>
       <SettingSwitch name="voice" title={t('sound.voice')} />
       <SliderRow
         title={t('sound.volume')}
-        reading={`${Math.round(voiceVolume * 100)} %`}
+        reading={t('hud:percent', {value: Math.round(voiceVolume * 100)})}
         range={VOLUME}
         value={voiceVolume}
         onChange={value => change({voiceVolume: value})}
