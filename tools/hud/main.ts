@@ -15,7 +15,7 @@ const program = new Command('windshield-hud')
   .showHelpAfterError('Add --help for usage.');
 
 program
-  .command('demo', {isDefault: true})
+  .command('demo')
   .description(
     'serve the app on loopback and print the address of the demo drive',
   )
@@ -71,10 +71,14 @@ for (const [name, description, load] of ENGINE_COMMANDS) {
     );
 }
 
-program.parseAsync().catch((error: unknown) => {
-  if (!(error instanceof InputError)) {
-    throw error;
-  }
-  console.error(`windshield-hud: ${error.message}`);
-  process.exitCode = 1;
-});
+const words = process.argv.slice(2);
+
+program
+  .parseAsync(words.length ? words : ['demo'], {from: 'user'})
+  .catch((error: unknown) => {
+    if (!(error instanceof InputError)) {
+      throw error;
+    }
+    console.error(`windshield-hud: ${error.message}`);
+    process.exitCode = 1;
+  });
