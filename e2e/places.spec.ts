@@ -1,3 +1,4 @@
+import {chooseMapFile} from './support/importMap';
 import {hearing, town} from './support/millTown';
 import {expect, test} from './support/test';
 
@@ -146,4 +147,19 @@ test('500 favourites are listed a screenful at a time, renamed, reordered and re
 
   await page.goto('/places');
   await expect(rows.first()).toHaveAccessibleName(`Options: ${name}`);
+});
+
+test('with the server down, search and Route Preview offer an import, after which the route is found', async ({
+  page,
+  phone,
+}) => {
+  await phone.open('/search');
+  await page.getByRole('textbox').fill('old mill');
+  await expect(button(page, 'Import an area')).toBeVisible();
+  await page.goto(`/share?text=geo:${CAFE.lat},${CAFE.lon}`);
+  await phone.tap('Import an area');
+  await chooseMapFile(phone, town.pbf(), 'town.osm.pbf');
+  await expect(button(page, 'town, ')).toBeVisible();
+  await phone.tap('Back');
+  await expect(page.getByRole('radio', {name: /1\.1\skm/})).toBeVisible();
 });

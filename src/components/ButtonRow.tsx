@@ -6,7 +6,7 @@ export function ButtonRow({children}: {children: ReactNode}): ReactElement {
   return (
     <View className="w-full flex-row flex-wrap gap-3">
       {Children.toArray(children).map((button, index) => (
-        <View key={index} className="min-w-[47%] max-w-full grow">
+        <View key={index} className="min-w-[45%] max-w-full grow">
           {button}
         </View>
       ))}

@@ -32,7 +32,7 @@ export function Chip({
       onPress={onPress}
       onLongPress={onLongPress}
       className={classes(
-        'max-w-[280px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
+        'max-w-[280px] shrink flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
         selected ? 'border-accent bg-tint' : 'border-outline',
       )}>
       {Icon && <Icon size={16} color={colors.accent} style={{flexShrink: 0}} />}

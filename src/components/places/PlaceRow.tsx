@@ -37,7 +37,7 @@ export function PlaceRow({
         onLongPress={onLongPress}>
         {Icon && <Icon size={20} color={colors.faint} />}
         <View className="flex-1 flex-row flex-wrap items-center gap-x-3.5">
-          <View className="min-w-[55%] flex-1 gap-0.5">
+          <View className="min-w-[62%] flex-1 gap-0.5">
             <Label numberOfLines={2} className="text-[17px]">
               {parts.map(({text, matched}, index) =>
                 matched ? (

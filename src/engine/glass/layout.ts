@@ -184,7 +184,8 @@ function speedFirst(contents: Contents): HudPlan[] {
   ]);
   const alone = column([
     // An empty corner to the left keeps the message centred.
-    topWith(gauges ? slot('rpm', 160, 28, 4) : corner),
+    topWith(corner),
+    gauges && slot('rpm', 160, 22),
     row(
       [
         limits && signColumn,

@@ -42,7 +42,7 @@ export function SpeedMatchSheet({
       footer={
         <Button title={t('match.apply')} className="flex-1" onPress={submit} />
       }>
-      <View className="gap-3 px-5">
+      <View className="gap-3 px-5 pb-1">
         <Label className="text-[15px] text-muted">{t('match.advice')}</Label>
         <TextField
           label={t('match.dashboard')}

@@ -39,7 +39,7 @@ export function NameSheet({
       footer={
         <Button title={t('common:save')} className="flex-1" onPress={submit} />
       }>
-      <View className="px-5">
+      <View className="px-5 pb-1">
         <TextField
           autoFocus
           label={t('cars.name')}

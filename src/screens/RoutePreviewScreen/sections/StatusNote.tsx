@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {P, match} from 'ts-pattern';
 
+import {ImportAreaRow} from '@/components/ImportAreaRow';
 import {Notice} from '@/components/Notice';
 import {FURTHEST_TRIP_M} from '@/engine/routing/TripArea';
 import {useFormat} from '@/hooks/useFormat';
@@ -59,12 +60,15 @@ export function StatusNote({
       />
     ))
     .with({is: 'failed'}, ({failure}) => (
-      <Notice
-        message={t(
-          failure === 'offline' ? 'failed.offline' : 'failed.noAnswer',
-        )}
-        action={{label: t('common:retry'), onPress: onRetry}}
-      />
+      <>
+        <Notice
+          message={t(
+            failure === 'offline' ? 'failed.offline' : 'failed.noAnswer',
+          )}
+          action={{label: t('common:retry'), onPress: onRetry}}
+        />
+        <ImportAreaRow onReturn={onRetry} />
+      </>
     ))
     .exhaustive();
 }

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Linking, Platform} from 'react-native';
 
 import {roadDownloadAtom} from '@/atoms/roadData';
+import {ImportAreaRow} from '@/components/ImportAreaRow';
 import {Notice} from '@/components/Notice';
 
 import type {Search} from '../useSearch';
@@ -57,6 +58,9 @@ export function SearchNotices({
           message={t(found.failure === 'offline' ? 'offline' : 'noAnswer')}
           action={{label: t('common:retry'), onPress: found.retry}}
         />
+      )}
+      {found.failure && !downloading && (
+        <ImportAreaRow onReturn={found.retry} />
       )}
     </>
   );
