@@ -1,4 +1,4 @@
-import {type Wgs84} from '@/engine/geo/coordinate';
+import type {LatLon, Wgs84} from '@/engine/geo/coordinate';
 import type {Tags} from '@/engine/roads/cell';
 import type {OsmElement} from '@/engine/roads/encode/encodeElements';
 
@@ -13,9 +13,15 @@ export interface GridPlan {
   housesPerBlock?: number;
   /** The south-west corner. */
   origin?: {lat: number; lon: number};
+  /** Added to every id, so that several grids can be one map. */
+  idShift?: number;
 }
 
+export type Corner = [column: number, row: number];
+
 export interface GeneratedMap {
+  /** The street between two corners of one row or one column. */
+  street(from: Corner, to: Corner): LatLon[];
   at(spot: Spot): Wgs84;
   /** Nodes, ways, then relations, made as they are read: a map may be larger than memory. */
   stream(): Iterable<OsmElement>;
@@ -74,15 +80,16 @@ export function generateGrid({
   blockM,
   housesPerBlock = 0,
   origin,
+  idShift = 0,
 }: GridPlan): GeneratedMap {
   const builder = new MapBuilder(origin);
   const blocks = columns * rows;
   const nodesPerBlock = STREET_NODES + 4 * housesPerBlock;
   const waysPerBlock = 2 + housesPerBlock;
   const nodeId = (block: number, part: number): number =>
-    FIRST_ID + block * nodesPerBlock + part;
+    FIRST_ID + idShift + block * nodesPerBlock + part;
   const wayId = (block: number, part: number): number =>
-    1 + block * waysPerBlock + part;
+    1 + idShift + block * waysPerBlock + part;
   const housesPerSide = Math.ceil(Math.sqrt(housesPerBlock));
 
   /** As shares of a block's side. */
@@ -103,7 +110,7 @@ export function generateGrid({
   }
 
   function positionOf(id: number): {lat: number; lon: number} {
-    const n = id - FIRST_ID;
+    const n = id - nodeId(0, 0);
     const block = Math.floor(n / nodesPerBlock);
     const [east, north] = offsetOf(n % nodesPerBlock);
     const {lat, lon} = builder.at([
@@ -159,7 +166,7 @@ export function generateGrid({
   }
 
   function* stream(): Iterable<OsmElement> {
-    for (let id = FIRST_ID; id < nodeId(blocks, 0); id++) {
+    for (let id = nodeId(0, 0); id < nodeId(blocks, 0); id++) {
       yield {type: 'node', id, ...positionOf(id)};
     }
     for (let block = 0; block < blocks; block++) {
@@ -169,7 +176,7 @@ export function generateGrid({
       if (block % columns && noise(block + 0x1000000) < 0.03) {
         yield {
           type: 'relation',
-          id: block,
+          id: idShift + block,
           tags: {type: 'restriction', restriction: 'no_left_turn'},
           members: [
             {type: 'way', ref: wayId(block - 1, 0), role: 'from'},
@@ -181,5 +188,27 @@ export function generateGrid({
     }
   }
 
-  return {at: spot => builder.at(spot), stream, elements: () => [...stream()]};
+  function streetBetween(from: Corner, to: Corner): LatLon[] {
+    const [start, end] = [from, to].map(
+      ([column, row]) => row * columns + column,
+    );
+    const [step, parts] =
+      from[1] === to[1] ? [1, [0, 1, 2]] : [columns, [0, 3, 4]];
+    const last = Math.max(start, end);
+    const ids: number[] = [];
+    for (let block = Math.min(start, end); block < last; block += step) {
+      ids.push(...parts.map(part => nodeId(block, part)));
+    }
+    const line = [...ids, nodeId(last, 0)]
+      .map(positionOf)
+      .map(({lat, lon}): LatLon => [lat, lon]);
+    return start < end ? line : line.reverse();
+  }
+
+  return {
+    street: streetBetween,
+    at: spot => builder.at(spot),
+    stream,
+    elements: () => [...stream()],
+  };
 }

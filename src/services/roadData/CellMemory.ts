@@ -3,6 +3,10 @@ import type {CellOf, Layer} from '@/engine/roads/cell';
 const MAX_BYTES = 48 * 2 ** 20;
 /** Counted for each cell on top of its file, so that empty cells are bounded too. */
 const OVERHEAD_BYTES = 4096;
+/** A cell that nobody has asked for in this long lies far behind the car. */
+export const IDLE_MS = 15 * 60_000;
+/** How many released cells gather before the collected ones are forgotten. */
+const FIRST_SWEEP = 64;
 
 export interface Decoded<L extends Layer> {
   cell: CellOf[L];
@@ -12,11 +16,17 @@ export interface Decoded<L extends Layer> {
 interface Held {
   cell: Promise<CellOf[Layer] | null>;
   size: number;
+  usedAt: number;
+  /** Once the cell is read. */
+  weak?: WeakRef<CellOf[Layer]>;
 }
 
 /** The decoded cells that were used last. */
 export class CellMemory {
   private readonly held = new Map<string, Held>();
+  /** Let go of, but a route's graph may still hold them, and it is reused only for the very same cells. */
+  private readonly released = new Map<string, Omit<Held, 'cell'>>();
+  private sweepAt = FIRST_SWEEP;
   private bytes = 0;
 
   /** `name` changes whenever the content does. Null if the cell cannot be read. */
@@ -25,6 +35,7 @@ export class CellMemory {
     read: () => Promise<Decoded<L> | null>,
   ): Promise<CellOf[L] | null> {
     const held = this.held.get(name) ?? this.begin(name, read);
+    held.usedAt = Date.now();
     this.held.delete(name);
     this.held.set(name, held);
     return held.cell as Promise<CellOf[L] | null>;
@@ -32,6 +43,7 @@ export class CellMemory {
 
   clear(): void {
     this.held.clear();
+    this.released.clear();
     this.bytes = 0;
   }
 
@@ -39,9 +51,16 @@ export class CellMemory {
     name: string,
     read: () => Promise<Decoded<L> | null>,
   ): Held {
+    const earlier = this.released.get(name);
+    const cell = earlier?.weak?.deref() as CellOf[L] | undefined;
+    this.released.delete(name);
     const held: Held = {
       size: 0,
-      cell: read()
+      usedAt: Date.now(),
+      cell: (earlier && cell
+        ? Promise.resolve({cell, size: earlier.size})
+        : read()
+      )
         .catch(() => null)
         .then(decoded => {
           if (!decoded) {
@@ -49,8 +68,9 @@ export class CellMemory {
             return null;
           }
           if (this.held.get(name) === held) {
-            held.size = decoded.size + OVERHEAD_BYTES;
-            this.bytes += held.size;
+            held.size = decoded.size;
+            held.weak = new WeakRef(decoded.cell);
+            this.bytes += held.size + OVERHEAD_BYTES;
             this.trim();
           }
           return decoded.cell;
@@ -60,12 +80,22 @@ export class CellMemory {
   }
 
   private trim(): void {
-    for (const [name, {size}] of this.held) {
-      if (this.bytes <= MAX_BYTES) {
-        return;
+    const idleBefore = Date.now() - IDLE_MS;
+    for (const [name, {size, usedAt, weak}] of this.held) {
+      if (this.bytes <= MAX_BYTES && usedAt >= idleBefore) {
+        break;
       }
       this.held.delete(name);
-      this.bytes -= size;
+      if (weak) {
+        this.bytes -= size + OVERHEAD_BYTES;
+        this.released.set(name, {size, usedAt, weak});
+      }
+    }
+    if (this.released.size > this.sweepAt) {
+      this.released.forEach(
+        ({weak}, name) => weak?.deref() ?? this.released.delete(name),
+      );
+      this.sweepAt = 2 * this.released.size + FIRST_SWEEP;
     }
   }
 }

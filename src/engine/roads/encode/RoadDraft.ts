@@ -102,7 +102,7 @@ export class RoadDraft {
     const runStart = this.runStart.values();
     const cuts = new Uint32Array(ids.length);
     const firstPoints = new Map<number, number>();
-    for (let point = 0, run = 0; point < ids.length; point++) {
+    for (let point = 0, run = 0, end = ids.length; point < end; point++) {
       const id = ids[point];
       const startsRun = point === runStart[run];
       run += startsRun ? 1 : 0;
@@ -140,27 +140,34 @@ export class RoadDraft {
       }
       return nodeOfPoint[cuts[point] - 1];
     };
-    for (let run = 0; run < runWay.length; run++) {
+    const {edgeFrom, edgeTo, edgeWay, edgeLengthM, edgeShape} = graph;
+    const {lat: shapeLat, lon: shapeLon} = graph;
+    let edge = 0;
+    let shaped = 0;
+    for (let run = 0, runs = runWay.length; run < runs; run++) {
       const start = runStart[run];
       const end = runStart[run + 1];
       let from = nodeAt(start);
       let lengthM = 0;
+      let lastLat = lat[start];
+      let lastLon = lon[start];
       for (let point = start + 1; point < end; point++) {
-        graph.lat.push(lat[point - 1]);
-        graph.lon.push(lon[point - 1]);
+        shapeLat[shaped] = lastLat;
+        shapeLon[shaped++] = lastLon;
         lengthM += metresBetween(
-          lat[point - 1] / UNITS_PER_DEGREE,
-          lon[point - 1] / UNITS_PER_DEGREE,
-          lat[point] / UNITS_PER_DEGREE,
-          lon[point] / UNITS_PER_DEGREE,
+          lastLat / UNITS_PER_DEGREE,
+          lastLon / UNITS_PER_DEGREE,
+          (lastLat = lat[point]) / UNITS_PER_DEGREE,
+          (lastLon = lon[point]) / UNITS_PER_DEGREE,
         );
         if (cuts[point]) {
-          graph.edgeFrom.push(from);
-          graph.edgeTo.push((from = nodeAt(point)));
-          graph.edgeWay.push(runWay[run]);
-          graph.edgeLengthM.push(lengthM);
-          graph.lat.push(lat[point]);
-          graph.edgeShape.push(graph.lon.push(lon[point]));
+          shapeLat[shaped] = lastLat;
+          shapeLon[shaped++] = lastLon;
+          edgeFrom[edge] = from;
+          edgeTo[edge] = from = nodeAt(point);
+          edgeWay[edge] = runWay[run];
+          edgeLengthM[edge] = lengthM;
+          edgeShape[++edge] = shaped;
           lengthM = 0;
         }
         if (point % POINTS_PER_STEP === 0) {

@@ -85,12 +85,14 @@ function isInsideOneCell({lat, lon, nodes}: OsmWay): boolean {
   const west = Math.floor(lon[0] / SIDE) * SIDE;
   const north = south + SIDE;
   const east = west + SIDE;
-  for (let i = 0; i < nodes.length; i++) {
-    const inside =
-      lat[i] > south && lat[i] < north && lon[i] > west && lon[i] < east;
-    if (!inside || (i > 0 && nodes[i] === nodes[i - 1])) {
+  for (let i = 0, end = nodes.length, last = NaN; i < end; i++) {
+    const y = lat[i];
+    const x = lon[i];
+    const id = nodes[i];
+    if (!(y > south && y < north && x > west && x < east) || id === last) {
       return false;
     }
+    last = id;
   }
   return true;
 }

@@ -7,11 +7,13 @@ export function centreOf(lines: Line[]): Point | null {
   let north = -Infinity;
   let east = -Infinity;
   for (const {lat, lon} of lines) {
-    for (let i = 0; i < lat.length; i++) {
-      south = lat[i] < south ? lat[i] : south;
-      north = lat[i] > north ? lat[i] : north;
-      west = lon[i] < west ? lon[i] : west;
-      east = lon[i] > east ? lon[i] : east;
+    for (let i = 0, end = lat.length; i < end; i++) {
+      const y = lat[i];
+      const x = lon[i];
+      south = y < south ? y : south;
+      north = y > north ? y : north;
+      west = x < west ? x : west;
+      east = x > east ? x : east;
     }
   }
   return south > north
@@ -24,7 +26,8 @@ export function centreOf(lines: Line[]): Point | null {
 
 /** A point on the line itself, near its middle. */
 export function middleOf({lat, lon}: Line): Point | null {
-  const [before, after] = [(lat.length - 1) >> 1, lat.length >> 1];
+  const before = (lat.length - 1) >> 1;
+  const after = lat.length >> 1;
   const middle = {
     lat: Math.round((lat[before] + lat[after]) / 2),
     lon: Math.round((lon[before] + lon[after]) / 2),

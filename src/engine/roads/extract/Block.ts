@@ -9,7 +9,7 @@ import {isReadKey} from '../tags/kept';
 import type {NodeStore} from './NodeStore';
 import {endOfField, readDeltas, readVarints} from './fields';
 
-const NODES_PER_STEP = 1024;
+const NODES_PER_STEP = 512;
 const ELEMENTS_PER_STEP = 64;
 const NANODEGREES_PER_UNIT = 1e9 / UNITS_PER_DEGREE;
 const MAX_LAT = 90 * UNITS_PER_DEGREE;

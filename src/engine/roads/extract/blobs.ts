@@ -1,4 +1,4 @@
-import {Unzlib} from 'fflate';
+import {Inflate} from 'pako';
 import {PbfReader} from 'pbf';
 
 import type {Job} from '@/engine/jobs/job';
@@ -11,9 +11,6 @@ const MAX_BLOB_BYTES = 32 * 1024 * 1024;
 /** Fields 4 to 7 of a blob hold LZMA, bzip2, LZ4 and Zstandard. */
 const LAST_CODEC_FIELD = 7;
 const INFLATE_STEP_BYTES = 16 * 1024;
-const ADLER_MODULUS = 65521;
-/** The most bytes whose Adler sums stay small integers. */
-const ADLER_RUN = 2048;
 
 /** How XML, zip, gzip and bzip2 files begin. */
 const OTHER_MAP_FORMATS = /^\W*<(\?xml|osm)|^PK|^.\x8b|^BZh/;
@@ -96,46 +93,21 @@ export async function listBlobs(file: ByteSource): Promise<BlobRange[]> {
   return blobs;
 }
 
-/** The inflater does not check zlib's sum, and a flipped bit would move or rename roads. */
-function* adler32(bytes: Uint8Array): Job<number> {
-  let [low, high] = [1, 0];
-  for (let i = 0; i < bytes.length;) {
-    const end = Math.min(i + ADLER_RUN, bytes.length);
-    for (const fours = end - 3; i < fours; i += 4) {
-      high +=
-        (low += bytes[i]) +
-        (low += bytes[i + 1]) +
-        (low += bytes[i + 2]) +
-        (low += bytes[i + 3]);
-    }
-    for (; i < end; i++) {
-      high += low += bytes[i];
-    }
-    low %= ADLER_MODULUS;
-    high %= ADLER_MODULUS;
-    if (i % (32 * ADLER_RUN) === 0) {
-      yield;
-    }
-  }
-  return high * 0x10000 + low;
-}
-
+/** Checks zlib's sum too: a flipped bit would move or rename roads. */
 function* inflate(packed: Uint8Array, size: number): Job<Uint8Array> {
   const bytes = new Uint8Array(size);
   let filled = 0;
-  const stream = new Unzlib(chunk => {
+  const stream = new Inflate();
+  stream.onData = chunk => {
     bytes.set(chunk, filled);
     filled += chunk.length;
-  });
+  };
   for (let at = 0; at < packed.length; at += INFLATE_STEP_BYTES) {
     const end = at + INFLATE_STEP_BYTES;
     stream.push(packed.subarray(at, end), end >= packed.length);
     yield;
   }
-  const sum = new DataView(packed.buffer).getUint32(
-    packed.byteOffset + packed.length - 4,
-  );
-  if (filled !== size || sum !== (yield* adler32(bytes))) {
+  if (stream.err || !stream.ended || filled !== size) {
     throw new ExtractError('damaged');
   }
   return bytes;
