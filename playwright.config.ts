@@ -16,6 +16,11 @@ const executablePath =
     .flatMap(folder => NAMES.map(name => path.join(folder, name)))
     .find(existsSync);
 
+const launchWith = (...args: string[]): object => ({
+  executablePath,
+  args: ['--disable-quic', '--enable-unsafe-swiftshader', ...args],
+});
+
 const port = process.env.E2E_PORT ?? '8421';
 const baseURL = `http://127.0.0.1:${port}`;
 
@@ -34,12 +39,17 @@ export default defineConfig({
     actionTimeout: 30_000,
     // Off the PATH, as on macOS and Windows, Playwright finds an installed Chrome.
     channel: executablePath ? undefined : 'chrome',
-    launchOptions: {
-      executablePath,
-      args: ['--disable-quic', '--enable-unsafe-swiftshader'],
-    },
+    launchOptions: launchWith(),
   },
-  projects: [{name: 'app'}, {name: 'screenshots', testMatch: 'screenshots.ts'}],
+  projects: [
+    {name: 'app'},
+    {name: 'screenshots', testMatch: 'screenshots.ts'},
+    {
+      name: 'timings',
+      testMatch: 'timings.ts',
+      use: {launchOptions: launchWith('--js-flags=--jitless')},
+    },
+  ],
   webServer: {
     command: `npm run -s hud -- demo --port ${port}`,
     url: baseURL,
