@@ -35,6 +35,8 @@ const empties = new Map<unknown, Numbers>(
   ]),
 );
 
+export const NO_BYTES = new Uint8Array(0);
+
 /** A typed array that grows: half the memory of a plain array, and none of it on the heap. */
 export class Column<Values extends Numbers> implements Movable {
   /** Counts what was moved out too. */
@@ -71,6 +73,9 @@ export class Column<Values extends Numbers> implements Movable {
   }
 
   moveOut(): Uint8Array {
+    if (this.moved === this.length) {
+      return NO_BYTES;
+    }
     const {buffer, byteLength} = this.values();
     this.buffer = empties.get(this.Type) as Values;
     this.moved = this.length;

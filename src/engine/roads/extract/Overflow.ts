@@ -63,7 +63,8 @@ export class Overflow {
     if (this.scratch && this.rounds) {
       await this.moveOut(this.scratch);
     }
-    for (const [shelf, cells] of this.shelves().entries()) {
+    const shelves = await this.run(this.shelves());
+    for (const [shelf, cells] of shelves.entries()) {
       const files: PbfReader[] = [];
       for (let round = 0; this.scratch && round < this.rounds; round++) {
         files.push(new PbfReader(await this.scratch.read(`${round}_${shelf}`)));
@@ -79,7 +80,8 @@ export class Overflow {
   }
 
   private async moveOut(scratch: Scratch): Promise<void> {
-    for (const [shelf, cells] of this.shelves().entries()) {
+    const shelves = await this.run(this.shelves());
+    for (const [shelf, cells] of shelves.entries()) {
       await scratch.write(
         `${this.rounds}_${shelf}`,
         await this.run(this.pack(cells)),
@@ -90,12 +92,15 @@ export class Overflow {
   }
 
   /** A cell keeps its shelf, and its place among those of its layer, as more are begun. */
-  private shelves(): Shelved[][] {
+  private *shelves(): Job<Shelved[][]> {
     const shelves = Array.from({length: SHELVES}, (): Shelved[] => []);
     for (const layer of LAYERS) {
-      this.encoder
-        .keys(layer)
-        .forEach((key, i) => shelves[i % SHELVES].push({layer, key}));
+      for (const [i, key] of this.encoder.keys(layer).entries()) {
+        shelves[i % SHELVES].push({layer, key});
+        if (i % (SHELVES * CELLS_PER_STEP) === 0) {
+          yield;
+        }
+      }
     }
     return shelves;
   }

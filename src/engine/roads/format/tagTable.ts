@@ -1,7 +1,12 @@
 import {PbfReader, PbfWriter} from 'pbf';
 
 import type {Tags} from '../cell';
-import {type Movable, joinBytes, offsetColumn} from '../encode/Column';
+import {
+  type Movable,
+  NO_BYTES,
+  joinBytes,
+  offsetColumn,
+} from '../encode/Column';
 
 /**
  * `text` holds each distinct string once. Entry `i` has the bytes of `tagPairs`
@@ -15,13 +20,15 @@ interface TagTable<Starts> {
 
 export class TagWriter implements Movable {
   readonly starts = offsetColumn();
-  private pairs = new PbfWriter();
+  /** Null while there are none: a large import has tens of thousands of writers. */
+  private pairs: PbfWriter | null = null;
   private pairsMoved = 0;
   private readonly text = new PbfWriter();
   private readonly offsets = new Map<string, number>();
 
   add(tags: Tags, keeps: (key: string) => boolean): void {
-    const {pairs, offsets} = this;
+    const {offsets} = this;
+    const pairs = (this.pairs ??= new PbfWriter());
     for (const key in tags) {
       const value = tags[key];
       if (value !== undefined && keeps(key)) {
@@ -33,8 +40,8 @@ export class TagWriter implements Movable {
   }
 
   moveOut(): Uint8Array {
-    const bytes = this.pairs.finish();
-    this.pairs = new PbfWriter();
+    const bytes = this.pairs?.finish() ?? NO_BYTES;
+    this.pairs = null;
     this.pairsMoved += bytes.length;
     return bytes;
   }
@@ -48,7 +55,7 @@ export class TagWriter implements Movable {
   finish(): TagTable<Int32Array> {
     return {
       tagStart: this.starts.values(),
-      tagPairs: this.pairs.finish(),
+      tagPairs: this.pairs?.finish() ?? NO_BYTES,
       text: this.text.finish(),
     };
   }
