@@ -135,6 +135,7 @@ export class RunningDrive {
         this.roads.load(wanted, this.mayDownload),
       )
       .with({type: 'askRoute'}, ask => this.findRoute(ask))
+      .with({type: 'fault'}, ({error}) => console.error(error))
       .exhaustive();
   }
 

@@ -2,12 +2,13 @@ import {driveHasProAtom} from '@/atoms/drive';
 import {activeProfileAtom} from '@/atoms/profiles';
 import {settingsAtom} from '@/atoms/settings';
 import type {DriveConfig} from '@/engine/drive/DriveConfig';
+import {distanceUnitsOf} from '@/engine/geo/units';
 import {createPhrase} from '@/i18n/voice/createPhrase';
 import type {Services} from '@/services/Services';
 
 /** The settings, the car and the plan together. The demo shows everything and records nothing. */
 export function driveConfig(
-  {store, i18n}: Services,
+  {store, i18n, device}: Services,
   real: boolean,
 ): DriveConfig {
   const settings = store.get(settingsAtom);
@@ -15,7 +16,10 @@ export function driveConfig(
   const pro = store.get(driveHasProAtom);
   return {
     voice: settings.voice,
-    phrase: createPhrase(i18n, settings.units),
+    phrase: createPhrase(
+      i18n,
+      distanceUnitsOf(settings.units, device.regionCode),
+    ),
     avoidTolls: settings.avoidTolls,
     avoidHighways: settings.avoidHighways,
     speedFactor: profile.speedFactor,

@@ -11,9 +11,9 @@ export function useFormat(): Format {
   const {t, i18n} = useTranslation();
   const {language} = i18n;
   const units = useAtomValue(unitsAtom);
-  const {uses24HourClock} = useServices().device;
+  const {uses24HourClock, regionCode} = useServices().device;
   return useMemo(
-    () => createFormat({t, language}, units, uses24HourClock),
-    [t, language, units, uses24HourClock],
+    () => createFormat({t, language}, units, uses24HourClock, regionCode),
+    [t, language, units, uses24HourClock, regionCode],
   );
 }

@@ -4,12 +4,26 @@ import type {i18n} from 'i18next';
 import {
   METRES_PER_FOOT,
   METRES_PER_MILE,
+  METRES_PER_YARD,
   type SpeedUnit,
+  distanceUnitsOf,
   fromKmh,
 } from '@/engine/geo/units';
 import type {Locale} from '@/models/Language';
 
 const DECIMAL_COMMA: Locale[] = ['de', 'fr', 'es', 'pt'];
+
+const MILES = {long: 'mi', longM: METRES_PER_MILE} as const;
+const SCALES = {
+  kmh: {short: 'm', shortM: 1, shortBelow: 1000, long: 'km', longM: 1000},
+  mph: {short: 'ft', shortM: METRES_PER_FOOT, shortBelow: 1000, ...MILES},
+  'mph-yards': {
+    short: 'yd',
+    shortM: METRES_PER_YARD,
+    shortBelow: 650,
+    ...MILES,
+  },
+} as const;
 
 /** A figure and its unit, apart for layouts that size them differently. */
 export interface Quantity {
@@ -36,6 +50,7 @@ export function createFormat(
   {t, language}: Pick<i18n, 't' | 'language'>,
   units: SpeedUnit,
   uses24HourClock: boolean,
+  regionCode: string | null,
 ): Format {
   const comma = DECIMAL_COMMA.includes(language as Locale);
   const decimal = (value: number, digits: number): string =>
@@ -43,28 +58,15 @@ export function createFormat(
   const quantity = (
     amount: number,
     digits: number,
-    name: 'm' | 'km' | 'ft' | 'mi' | SpeedUnit,
+    name: 'm' | 'km' | 'ft' | 'yd' | 'mi' | SpeedUnit,
   ): Quantity => {
     const value = decimal(amount, digits);
     const unit = t(`unit.${name}`);
     return {value, unit, text: t('quantity', {value, unit})};
   };
   const {short, long, shortM, longM, shortBelow} =
-    units === 'mph'
-      ? ({
-          short: 'ft',
-          long: 'mi',
-          shortM: METRES_PER_FOOT,
-          longM: METRES_PER_MILE,
-          shortBelow: 1000,
-        } as const)
-      : ({
-          short: 'm',
-          long: 'km',
-          shortM: 1,
-          longM: 1000,
-          shortBelow: 1000,
-        } as const);
+    SCALES[distanceUnitsOf(units, regionCode)];
+  const height = SCALES[units];
 
   return {
     decimal,
@@ -78,7 +80,8 @@ export function createFormat(
         : quantity(large, large < 9.95 ? 1 : 0, long);
     },
     mileage: metres => quantity(metres / longM, 1, long),
-    altitude: metres => quantity(Math.round(metres / shortM) + 0, 0, short),
+    altitude: metres =>
+      quantity(Math.round(metres / height.shortM) + 0, 0, height.short),
     speed: kmh => quantity(fromKmh(kmh, units), 0, units),
     duration(seconds) {
       const total = Math.max(seconds > 0 ? 1 : 0, Math.round(seconds / 60));

@@ -40,6 +40,8 @@ export interface Step {
   endM: number;
   /** To the last side road before it that could be taken for it. */
   decoyAtM?: number;
+  /** To the last arm of a roundabout that is passed before its exit. */
+  lastArmAtM?: number;
   /** How far the car turns, clockwise; on a roundabout, from entry to exit. */
   turnDeg: number;
   drivingSide: DrivingSide;

@@ -75,7 +75,9 @@ export class Replay {
   async send(event: DriveEvent): Promise<void> {
     for (const effect of this.engine.handle(event)) {
       this.effects.push(effect);
-      if (effect.type === 'loadRoads') {
+      if (effect.type === 'fault') {
+        throw effect.error;
+      } else if (effect.type === 'loadRoads') {
         const {cells} = await this.world.roadData.stored('roads', effect.keys);
         const roads = finish(prepareNeighbourhood(cells, effect.centre));
         await this.send({type: 'roads', roads, at: event.at});

@@ -5,7 +5,7 @@ export interface DriveConfig extends GuidanceSettings {
   speedFactor: number;
   useEcuSpeed: boolean;
   overspeedTolKmh: number;
-  /** The overspeed tone. */
+  /** The overspeed tone. The spoken warning goes with `voice`. */
   beep: boolean;
   limits: boolean;
   cameras: boolean;

@@ -14,7 +14,7 @@ import {CellPlanner} from './CellPlanner';
 import type {DriveConfig} from './DriveConfig';
 import type {DriveEffect, DriveEvent} from './DriveEvent';
 import {BLANK_VIEW, type DriveView} from './DriveView';
-import {Lookout} from './Lookout';
+import {Lookout, NOTHING} from './Lookout';
 import {keepUnchanged} from './keepUnchanged';
 
 const REGION_CHECKED_EVERY_M = 200;
@@ -40,6 +40,7 @@ export class DriveEngine {
   /** How far the phone's clock has been turned back. Timers run on as if it had not. */
   private setBackMs = 0;
   private regionCheckedAt: Wgs84 | null = null;
+  private faults: DriveEffect[] = [];
 
   constructor(
     private config: DriveConfig,
@@ -55,17 +56,41 @@ export class DriveEngine {
   handle(event: DriveEvent): DriveEffect[] {
     this.setBackMs += Math.max(0, this.view.at - event.at);
     const steadyAt = event.at + this.setBackMs;
-    this.note(event, steadyAt);
+    this.onRoads(() => this.noteForTracker(event, steadyAt));
+    this.onRoute(() => this.noteForGuidance(event));
     const effects = this.advance(event.at, steadyAt);
     if (event.type === 'endTrip') {
       effects.push(...this.recorded(this.trips.end()));
       this.view = {...this.view, trip: null};
     }
-    return effects;
+    return [...effects, ...this.faults.splice(0)];
   }
 
-  private note(event: DriveEvent, steadyAt: number): void {
-    const {tracker, guidance} = this;
+  /** If work on the roads throws, the drive goes on without them until more are loaded. */
+  private onRoads<Result>(work: () => Result): Result | null {
+    return this.contained(work, () => this.tracker.dropRoads());
+  }
+
+  /** If work on the route throws, another route is asked for. */
+  private onRoute<Result>(work: () => Result): Result | null {
+    return this.contained(work, () => this.guidance.dropRoute());
+  }
+
+  private contained<Result>(
+    work: () => Result,
+    recover: () => void,
+  ): Result | null {
+    try {
+      return work();
+    } catch (error) {
+      this.faults.push({type: 'fault', error});
+      recover();
+      return null;
+    }
+  }
+
+  private noteForTracker(event: DriveEvent, steadyAt: number): void {
+    const {tracker} = this;
     switch (event.type) {
       case 'fix':
         return tracker.noteFix(event.fix, steadyAt);
@@ -73,11 +98,19 @@ export class DriveEngine {
         return tracker.speedometer.noteEcu(steadyAt, event.sample.speedKmh);
       case 'roads':
         tracker.hint = null;
-        tracker.setRoads(event.roads);
-        return guidance.setRoads(event.roads.graph);
+        return tracker.setRoads(event.roads);
       case 'config':
         this.config = event.config;
         tracker.speedometer.useEcu = event.config.useEcuSpeed;
+    }
+  }
+
+  private noteForGuidance(event: DriveEvent): void {
+    const {guidance} = this;
+    switch (event.type) {
+      case 'roads':
+        return guidance.setRoads(event.roads.graph);
+      case 'config':
         return guidance.configure(event.config);
       case 'guide':
         return guidance.start(event.destination, event.route);
@@ -94,15 +127,12 @@ export class DriveEngine {
 
   private advance(at: number, steadyAt: number): DriveEffect[] {
     const {tracker, guidance, lookout, config} = this;
-    const steadyCar = tracker.stateAt(steadyAt);
+    const steadyCar = this.onRoads(() => tracker.stateAt(steadyAt));
     const car = steadyCar && {...steadyCar, at};
     const speedKmh = tracker.speedometer.shownKmh(steadyAt, config.speedFactor);
-    lookout.renewHint();
-    const {
-      limit = null,
-      nextLimit = null,
-      camera = null,
-    } = car ? lookout.look(car, at, config) : {};
+    this.onRoute(() => lookout.renewHint());
+    const {limit, nextLimit, camera} =
+      (car && this.onRoads(() => lookout.look(car, at, config))) ?? NOTHING;
 
     const effects = car ? this.keepRecords(car) : [];
     if (
@@ -110,18 +140,22 @@ export class DriveEngine {
         steadyAt,
         speedKmh,
         limit,
-        config.overspeedTolKmh,
-      ) &&
-      config.beep
+        config.overspeedTolKmh + tracker.speedometer.doubtKmh(steadyAt),
+      )
     ) {
-      effects.push({type: 'tone', tone: 'overspeed'});
+      if (config.beep) {
+        effects.push({type: 'tone', tone: 'overspeed'});
+      }
       guidance.announce({kind: 'overspeed', limit});
     }
     if (camera?.isNew) {
       effects.push({type: 'tone', tone: 'camera'});
       guidance.announce({kind: 'camera', limit: camera.limit});
     }
-    effects.push(...guidance.update(steadyCar, steadyAt, tracker));
+    effects.push(
+      ...(this.onRoute(() => guidance.update(steadyCar, steadyAt, tracker)) ??
+        []),
+    );
     const load = car && this.cells.update(car);
 
     const {trip} = this.trips;
@@ -142,7 +176,7 @@ export class DriveEngine {
         avgKmh: trip.avgKmh,
         maxKmh: trip.maxKmh,
       },
-      guidance: guidance.view,
+      guidance: this.onRoute(() => guidance.view),
       wrongDatum: lookout.datums.wrong,
     };
     this.view = keepUnchanged(this.view, view, VIEW_DEPTH);

@@ -44,4 +44,6 @@ export type DriveEffect =
   | TripEffect
   | Exclude<BreakEffect, {type: 'breakDue'}>
   | LoadRoads
-  | {type: 'tone'; tone: 'overspeed' | 'camera'};
+  | {type: 'tone'; tone: 'overspeed' | 'camera'}
+  /** A part of the engine threw, and the drive has carried on without it. */
+  | {type: 'fault'; error: unknown};

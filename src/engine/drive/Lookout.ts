@@ -23,7 +23,7 @@ export interface Outlook {
   camera: (CameraAhead & {limit: SpeedLimit | null}) | null;
 }
 
-const NOTHING: Outlook = {limit: null, nextLimit: null, camera: null};
+export const NOTHING: Outlook = {limit: null, nextLimit: null, camera: null};
 
 /** Reads the road under the car and ahead of it: limits and cameras. */
 export class Lookout {

@@ -79,6 +79,13 @@ export class Guidance {
     this.hushDirections();
   }
 
+  /** Keeps the destination, and starts over with a new route to it. */
+  dropRoute(): void {
+    this.journey?.dropRoute();
+    this.reviser.setRoads(null);
+    this.turns.reset();
+  }
+
   /** The detailed roads around the car, from which the steps ahead are derived again. */
   setRoads(graph: RoadGraph | null): void {
     this.reviser.setRoads(graph);

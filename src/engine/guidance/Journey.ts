@@ -10,10 +10,12 @@ import {Itinerary} from './Itinerary';
 import {OFF_ROUTE_M, Progress} from './Progress';
 import {type OpenRequest, RouteRequests} from './RouteRequests';
 import type {StepReviser} from './StepReviser';
-import {parkedAtPin, reachedEnd} from './arrival';
+import {distanceFrom, parkedAtPin, reachedEnd} from './arrival';
 import type {Match} from './placeAhead';
 
 export const OFF_ROUTE_S = 5;
+/** Of which this much may pass without a fix. */
+const OFF_ROUTE_UNSEEN_S = 3;
 /** Driving against the route counts once it has also covered this. */
 const AGAINST_M = 30;
 /** A route chosen before the drive may be joined this far along. */
@@ -38,7 +40,11 @@ export class Journey {
   readonly pin: Wgs84;
   private readonly requests: RouteRequests;
   private reply: {id: number; route: Route | null} | null = null;
-  private strayed: {seconds: number; odometerM: number} | null = null;
+  private strayed: {
+    seconds: number;
+    unseenS: number;
+    odometerM: number;
+  } | null = null;
   private nearestM = Infinity;
   private joinedAtM = 0;
   private previousAt: number | null = null;
@@ -114,7 +120,7 @@ export class Journey {
     this.takeReply(car);
     const {progress, itinerary} = this;
     progress?.update(car, this.state === 'joining' || this.requests.failed);
-    if (this.hasArrived(car)) {
+    if (this.hasArrived(car, match)) {
       this.state = 'arrived';
       return null;
     }
@@ -140,6 +146,14 @@ export class Journey {
       this.state = 'rerouting';
     }
     return request;
+  }
+
+  /** Forgets the route, so that another is asked for at the usual pace. */
+  dropRoute(): void {
+    this.itinerary = this.progress = this.next = this.reply = null;
+    if (this.state !== 'arrived') {
+      this.state = 'finding';
+    }
   }
 
   private follow(route: Route, progress: Progress): void {
@@ -183,12 +197,13 @@ export class Journey {
     this.follow(route, progress);
   }
 
-  private hasArrived(car: CarState): boolean {
+  private hasArrived(car: CarState, match: Match | null): boolean {
     const {progress} = this;
     const end = this.itinerary?.route.polyline.at(-1);
+    const stop = {seconds: this.stoodS, inStreet: !!match?.spot?.road.isStreet};
     return (
       (!!progress && !!end && reachedEnd(car, progress, wgs84(...end))) ||
-      parkedAtPin(car, this.stoodS, progress, this.pin)
+      parkedAtPin(car, stop, progress, this.pin)
     );
   }
 
@@ -229,6 +244,9 @@ export class Journey {
     elapsedS: number,
   ): boolean {
     if (!car.trusted || !car.moving) {
+      if (this.strayed && car.moving) {
+        this.strayed.unseenS += elapsedS;
+      }
       return false;
     }
     // The fix itself must agree, in case the car was matched to the wrong road.
@@ -240,14 +258,15 @@ export class Journey {
       return false;
     }
     if (!this.strayed) {
-      this.strayed = {seconds: 0, odometerM: car.odometerM};
+      this.strayed = {seconds: 0, unseenS: 0, odometerM: car.odometerM};
       return false;
     }
     this.strayed.seconds += elapsedS;
+    const {seconds, unseenS} = this.strayed;
     return (
-      this.strayed.seconds >= OFF_ROUTE_S &&
+      seconds + Math.min(unseenS, OFF_ROUTE_UNSEEN_S) >= OFF_ROUTE_S &&
       (away || car.odometerM - this.strayed.odometerM >= AGAINST_M) &&
-      distanceM(car.position, this.pin) > PARKING_M
+      distanceFrom(car, this.pin) > PARKING_M
     );
   }
 }

@@ -1,4 +1,5 @@
 import type {LatLon, Wgs84} from '@/engine/geo/coordinate';
+import {distanceM} from '@/engine/geo/measure';
 import type {CarState} from '@/engine/matching/CarState';
 import {RouteLine} from '@/engine/steps/RouteLine';
 import {type Foot, footOn} from '@/engine/steps/footOn';
@@ -16,6 +17,8 @@ const MAX_SEARCH_M = 8000;
 const SURPRISE_COST = 0.15;
 /** A car this near the line keeps the search window tight. */
 const LOCKED_M = 25;
+/** A car that shows no speed has really crept on once it is this much further along. */
+const CREPT_M = 25;
 
 /**
  * How far along its route the car is. Only a short window around the last
@@ -31,7 +34,7 @@ export class Progress {
   private readonly leadInM: number;
   /** Until it has a heading, the car may be on either of two passes of one street. */
   private headed = false;
-  private odometerM: number | null = null;
+  private previous: CarState | null = null;
   /** Driven since the car was last plainly on the line. */
   unsureM: number;
 
@@ -71,13 +74,10 @@ export class Progress {
 
   /** With `wide`, the car may have come back to the route anywhere it could have reached. */
   update(car: CarState, wide: boolean): void {
-    const first = this.odometerM === null;
-    const drivenM = Math.max(
-      0,
-      car.odometerM - (this.odometerM ?? car.odometerM),
-    );
-    this.odometerM = car.odometerM;
-    if (!first && !car.trusted) {
+    const {previous} = this;
+    const drivenM = Math.max(0, car.odometerM - (previous ?? car).odometerM);
+    this.previous = car;
+    if (previous && !car.trusted) {
       this.unsureM += drivenM;
       if (this.onRoute) {
         this.alongM += Math.min(drivenM, this.remainingM);
@@ -85,8 +85,13 @@ export class Progress {
       return;
     }
     const atM = this.alongM + this.leadInM;
+    // The odometer misses a car that creeps, or whose receiver is stuck at 0.
+    const movedM = Math.max(
+      drivenM,
+      previous?.trusted ? distanceM(previous.position, car.position) : 0,
+    );
     const doubtM = this.unsureM * (wide ? 3 : 1);
-    const toM = atM + 1.5 * drivenM + LOOK_AHEAD_M + doubtM;
+    const toM = atM + 1.5 * movedM + LOOK_AHEAD_M + doubtM;
     const fromM = Math.max(atM - LOOK_BEHIND_M - doubtM, toM - MAX_SEARCH_M);
     const headingDeg =
       car.moving && (car.speedMs ?? Infinity) >= HEADING_MIN_MS
@@ -106,14 +111,16 @@ export class Progress {
       this.headingOffDeg = foot.headingOffDeg;
     }
     // A standing car's fixes creep, and so do a crawling one's backwards.
-    const creeps = !car.moving || (headingDeg === null && foot.alongM < atM);
+    const creeps = car.moving
+      ? headingDeg === null && foot.alongM < atM
+      : foot.alongM < atM + CREPT_M;
     if (this.onRoute && (!creeps || !wasOnRoute || this.unsureM > 0)) {
       this.alongM = foot.alongM - this.leadInM;
     }
     this.unsureM =
       this.headed && this.onRoute && foot.offM <= LOCKED_M
         ? 0
-        : this.unsureM + drivenM;
+        : this.unsureM + movedM;
   }
 
   /** Metres from the stretch of line around the car to `point`. */

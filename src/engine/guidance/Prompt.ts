@@ -11,6 +11,8 @@ export interface TurnPrompt {
   /** Adds which of the step's lanes to use. */
   laneHint: boolean;
   then: Step | null;
+  /** The car is on the step's roundabout, and its exit comes next. */
+  leaving?: boolean;
 }
 
 /** What the rest of the drive may ask to have said. */

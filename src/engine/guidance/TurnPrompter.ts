@@ -18,8 +18,10 @@ const LONG_STRETCH_M = 2500;
 /** Stands in for the last prompt's length while that is still far off. */
 const TYPICAL_SENTENCE_S = 4;
 const SHORTEST_SENTENCE_S = 3;
+/** With less time left than this, a word on a roundabout's exit would be taken for the one after. */
+const LEAVE_BY_S = 2;
 
-const Stage = {none: 0, far: 1, early: 2, near: 3, now: 4} as const;
+const Stage = {none: 0, far: 1, early: 2, near: 3, now: 4, leave: 5} as const;
 
 /** What has been said of one step. */
 interface Told {
@@ -57,6 +59,18 @@ const plainPrompt = ({next, toTurnM, speedMs}: Approach): TurnPrompt => ({
   then: null,
 });
 
+/** On a roundabout, between the last arm to pass and the one to take. */
+function isTimeToLeave({next, told, alongM, speedMs}: Approach): boolean {
+  const toExitM = next.step.endM - alongM;
+  return (
+    told.stage < Stage.leave &&
+    alongM > (next.step.lastArmAtM ?? Infinity) &&
+    speedMs > 0 &&
+    toExitM >= speedMs * LEAVE_BY_S &&
+    toExitM <= nowM(speedMs, SHORTEST_SENTENCE_S)
+  );
+}
+
 /**
  * Decides, afresh on each fix, whether the next turn is due a prompt. Nothing
  * is queued, so what is said always carries the distance of that moment.
@@ -92,14 +106,23 @@ export class TurnPrompter {
     this.speedMs = car.speedMs ?? this.speedMs;
     const told = this.toldOf(next.step, alongM);
     const toTurnM = next.step.atM - alongM;
-    if (toTurnM < 0 || (told.stage === Stage.now && !this.repeating)) {
+    const speedMs = car.moving ? this.speedMs : 0;
+    const approach = {at: car.at, next, told, alongM, toTurnM, speedMs};
+    if (car.trusted && this.speech.freeForTurn && isTimeToLeave(approach)) {
+      return this.say(approach, Stage.leave, {
+        ...plainPrompt(approach),
+        distanceM: null,
+        brief: true,
+        leaving: true,
+        then: next.then,
+      });
+    }
+    if (toTurnM < 0 || (told.stage >= Stage.now && !this.repeating)) {
       return next.then ? 0 : Infinity;
     }
     if (!this.speech.freeForTurn) {
       return 0;
     }
-    const speedMs = car.moving ? this.speedMs : 0;
-    const approach = {at: car.at, next, told, alongM, toTurnM, speedMs};
     const arriving = next.step.maneuver === 'arrive';
     const sentenceS =
       toTurnM > nearM(speedMs)

@@ -8,11 +8,18 @@ export const ARRIVAL_M = 30;
 /** A pin marks a building or a car park, so parking at it is looser. */
 const PARKED_AT_PIN_M = 50;
 const PARKED_S = 5;
-/** Standing on the route itself is more likely a red light. */
-const PARKED_ON_ROUTE_S = 120;
+/** Standing on the route, or in a street that is still this far round from the end, is more likely a red light. */
+const PARKED_IN_TRAFFIC_S = 120;
+const FAR_ROUND_M = 150;
 const ON_THE_LINE_M = 15;
 /** An estimate may bring the car to the end only this far, as into an underground car park. */
 const GARAGE_M = 200;
+/** Only a car that drives on the way the route ended can have passed its end between two fixes. */
+const OVERSHOOT_DEG = 45;
+
+/** The nearer of the fix and its place on the road, since either may be the wrong one. */
+export const distanceFrom = (car: CarState, point: Wgs84): number =>
+  Math.min(distanceM(car.position, point), distanceM(car.measured, point));
 
 /** Near the end both along the route and in a straight line. A fix may overshoot. */
 export function reachedEnd(
@@ -28,7 +35,10 @@ export function reachedEnd(
       progress.unsureM <= GARAGE_M
     );
   }
-  const overshootM = progress.remainingM < 1 ? 2 * (car.speedMs ?? 0) : 0;
+  const overshootM =
+    progress.remainingM < 1 && progress.headingOffDeg <= OVERSHOOT_DEG
+      ? 2 * (car.speedMs ?? 0)
+      : 0;
   return (
     progress.remainingM <= ARRIVAL_M &&
     distanceM(car.position, end) <= ARRIVAL_M + overshootM
@@ -37,21 +47,19 @@ export function reachedEnd(
 
 export function parkedAtPin(
   car: CarState,
-  stoodS: number,
+  stop: {seconds: number; inStreet: boolean},
   progress: Progress | null,
   pin: Wgs84,
 ): boolean {
-  if (!car.trusted || stoodS < PARKED_S) {
+  if (!car.trusted || stop.seconds < PARKED_S) {
     return false;
   }
+  const accuracyM = car.accuracyM ?? 0;
   const queueing =
     progress &&
-    stoodS < PARKED_ON_ROUTE_S &&
-    progress.remainingM > ARRIVAL_M &&
-    progress.offM <= Math.max(ON_THE_LINE_M, 2 * (car.accuracyM ?? 0));
-  return (
-    !queueing &&
-    Math.min(distanceM(car.position, pin), distanceM(car.measured, pin)) <=
-      PARKED_AT_PIN_M
-  );
+    stop.seconds < PARKED_IN_TRAFFIC_S &&
+    progress.remainingM > ARRIVAL_M + accuracyM &&
+    (progress.offM <= Math.max(ON_THE_LINE_M, 2 * accuracyM) ||
+      (stop.inStreet && progress.remainingM > FAR_ROUND_M));
+  return !queueing && distanceFrom(car, pin) <= PARKED_AT_PIN_M;
 }

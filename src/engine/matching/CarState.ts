@@ -5,7 +5,7 @@ export interface CarState {
   at: number;
   /** The best estimate: on the matched road when there is one. */
   position: Wgs84;
-  /** The last accepted fix, as received. */
+  /** The last accepted fix, not moved onto a road. */
   measured: Wgs84;
   accuracyM: number | null;
   /** Holds its last value at a standstill. */

@@ -8,6 +8,7 @@ import {
   SPEED_EXPIRES_S,
   Speedometer,
 } from '@/engine/speed/Speedometer';
+import {StepCheck} from '@/engine/speed/StepCheck';
 import type {Fix} from '@/models/Fix';
 import type {SpeedLimit} from '@/models/SpeedLimit';
 
@@ -39,6 +40,7 @@ export class CarTracker {
   hint: RouteHint | null = null;
   private readonly gate = new FixGate();
   private readonly meter = new MotionMeter();
+  private readonly steps = new StepCheck();
   private readonly odometer = new Odometer();
   private matcher: RoadMatcher | null = null;
   /** The last accepted fix, and the last that was accurate too. */
@@ -79,31 +81,42 @@ export class CarTracker {
     }
   }
 
+  /** Carries on as if there were no map. */
+  dropRoads(): void {
+    this.matcher = this.hint = this.reckoning = null;
+    this.verdict = new Verdict();
+    if (this.good) {
+      this.settle(this.good);
+    }
+  }
+
   noteFix(given: Fix, at: number): void {
     const accepted = this.gate.screen(given, at);
     if (!accepted) {
       return;
     }
-    const {fix, afresh} = accepted;
-    this.latest = fix;
-    if (afresh) {
+    this.latest = accepted.fix;
+    if (accepted.afresh) {
       this.good = this.reckoning = this.settled = null;
       this.verdict = new Verdict();
       this.meter.reset();
+      this.steps.reset();
       this.matcher?.restart();
     }
-    if (accuracyOf(fix) > MAX_ACCURACY_M) {
+    if (accuracyOf(accepted.fix) > MAX_ACCURACY_M) {
       this.speedometer.noteGps(at, null);
       return;
     }
-    const now = {fix, motion: this.meter.measure(fix), arrivedAt: at};
-    this.speedometer.noteGps(at, now.motion.speedMs);
+    const motion = this.meter.measure(accepted.fix);
+    this.speedometer.noteGps(at, motion.speedMs, motion.doubtMs);
+    const fix = (this.latest = this.steps.check(accepted.fix, motion));
+    const now = {fix, motion, arrivedAt: at};
     const drivenM = this.good ? this.bridge(this.good, now) : 0;
     this.odometer.add(drivenM - (this.reckoning?.drivenM ?? 0));
     this.unobservedM += drivenM;
     this.reckoning = null;
     this.good = now;
-    const standing = now.motion.speedMs === 0 && drivenM === 0;
+    const standing = motion.speedMs === 0 && drivenM === 0;
     const creptM = standing ? this.creptM(fix) : null;
     this.unobservedM += creptM ?? 0;
     // A standing car's drift says nothing new of its road, however long it is listened to.
@@ -204,11 +217,13 @@ export class CarTracker {
   }
 
   private observe({fix, motion}: Sighted): void {
+    const paceError = motion.derivedSpeed ? 0 : this.steps.paceError;
     const observation: Observation = {
       fix,
       motion,
       elapsedS: Math.max(0.1, (fix.at - (this.observed?.at ?? 0)) / 1000),
-      drivenM: this.unobservedM,
+      drivenM: this.unobservedM * (1 + paceError),
+      paceError,
     };
     this.observed = fix;
     this.unobservedM = 0;

@@ -1,4 +1,4 @@
-import {wrapDeg} from '@/engine/geo/measure';
+import {RADIANS, wrapDeg} from '@/engine/geo/measure';
 import {isSameLimit} from '@/engine/limits/limitValue';
 import {accuracyOf} from '@/engine/speed/FixGate';
 import type {SpeedLimit} from '@/models/SpeedLimit';
@@ -17,6 +17,16 @@ const CONTENDERS = 6;
 
 /** A car further than this from its road, beyond twice the fix's accuracy, may be on an unmapped one. */
 const BESIDE_ROAD_M = 14;
+/** Drift averages out, so less will do for a car that keeps to one side for about this far. */
+const ALONGSIDE_FOR_M = 100;
+const ALONGSIDE_M = 9;
+const ALONGSIDE_ACCURACIES = 1.5;
+/** Maps and wide roads put a car this far from the line, whatever the receiver claims. */
+const BEST_ACCURACY_M = 5;
+/** A car that was alongside is back on the road at this share of that distance. */
+const BACK_SHARE = 0.6;
+/** One fix after a gap speaks for no longer than this. */
+const LONGEST_STEP_S = 2;
 const ACROSS_ROAD_DEG = 50;
 /** Fewer stray fixes than this in a row are a cut corner. */
 const STRAY_FIXES = 3;
@@ -44,10 +54,16 @@ export class Verdict {
   doubted = false;
   private serious: Guess[] = [];
   private strayFixes = 0;
+  private alongside = false;
+  /** The mean offset to the right of the road, and when it was last taken. */
+  private sideM = 0;
+  private sideAt: number | null = null;
 
   /** The likeliest guess, unless the car keeps beside its road or across it. */
   get onRoad(): Guess | null {
-    return this.strayFixes < STRAY_FIXES ? this.likeliest : null;
+    return this.strayFixes < STRAY_FIXES && !this.alongside
+      ? this.likeliest
+      : null;
   }
 
   reach(
@@ -61,11 +77,15 @@ export class Verdict {
       return;
     }
     const {road, alongM, x, y} = this.likeliest;
+    const roadDeg = road.poseAt(alongM).headingDeg;
+    this.noteSide(
+      x * Math.cos(roadDeg * RADIANS) - y * Math.sin(roadDeg * RADIANS),
+      {fix, motion},
+    );
     const beside = Math.hypot(x, y) > BESIDE_ROAD_M + 2 * accuracyOf(fix);
     const across =
       motion.headingDeg !== null &&
-      Math.abs(wrapDeg(motion.headingDeg - road.poseAt(alongM).headingDeg)) >
-        ACROSS_ROAD_DEG;
+      Math.abs(wrapDeg(motion.headingDeg - roadDeg)) > ACROSS_ROAD_DEG;
     this.strayFixes =
       beside || across ? (hadRoad ? this.strayFixes + 1 : STRAY_FIXES) : 0;
   }
@@ -83,6 +103,22 @@ export class Verdict {
     this.doubted =
       agreement < (this.doubted ? AGREEMENT_TO_RETURN : AGREEMENT_TO_KEEP);
     return this.doubted ? null : limit;
+  }
+
+  private noteSide(
+    rightM: number,
+    {fix, motion}: Pick<Observation, 'fix' | 'motion'>,
+  ): void {
+    const elapsedS = Math.max(0, fix.at - (this.sideAt ?? fix.at)) / 1000;
+    const drivenM = (motion.speedMs ?? 0) * Math.min(elapsedS, LONGEST_STEP_S);
+    this.sideAt = fix.at;
+    this.sideM +=
+      (rightM - this.sideM) * (1 - Math.exp(-drivenM / ALONGSIDE_FOR_M));
+    const limitM =
+      (ALONGSIDE_M +
+        ALONGSIDE_ACCURACIES * Math.max(BEST_ACCURACY_M, accuracyOf(fix))) *
+      (this.alongside ? BACK_SHARE : 1);
+    this.alongside = Math.min(Math.abs(this.sideM), Math.abs(rightM)) > limitM;
   }
 
   private choose(): Guess | null {

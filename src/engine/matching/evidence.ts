@@ -32,6 +32,8 @@ export interface Observation {
   motion: Motion;
   elapsedS: number;
   drivenM: number;
+  /** The share by which that was corrected, because speeds and positions disagree. */
+  paceError: number;
 }
 
 /** An observation in a frame, with the errors to expect of it. */
@@ -48,7 +50,10 @@ export class Evidence implements Sighting {
   private readonly headingDeg: number | null;
   private readonly headingErrorDeg: number;
 
-  constructor({fix, motion, elapsedS, drivenM}: Observation, frame: Frame) {
+  constructor(
+    {fix, motion, elapsedS, drivenM, paceError}: Observation,
+    frame: Frame,
+  ) {
     const {x, y} = frame.enter('wgs84', fix.lat, fix.lon);
     const receiverM = Math.max(
       LEAST_RECEIVER_M,
@@ -71,7 +76,9 @@ export class Evidence implements Sighting {
       ? DERIVED_SPEED_ERROR_MS
       : 0.2 + this.driftM / 40;
     // Over a longer step the speed in between is itself unknown.
-    const lengthErrorM = drivenM * (0.02 + 0.01 * Math.min(15, elapsedS - 1));
+    const lengthErrorM =
+      drivenM *
+      (0.02 + Math.abs(paceError) + 0.01 * Math.min(15, elapsedS - 1));
     this.advance = {
       metres: drivenM,
       variance: speedErrorMs ** 2 * Math.min(10, elapsedS) + lengthErrorM ** 2,

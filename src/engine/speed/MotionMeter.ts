@@ -1,23 +1,17 @@
-import type {Wgs84} from '@/engine/geo/coordinate';
-import {bearingDeg, distanceM, travel, wrapDeg} from '@/engine/geo/measure';
+import {wrapDeg} from '@/engine/geo/measure';
 import type {Fix} from '@/models/Fix';
 
-import {MAX_ACCELERATION_MS2, MAX_SPEED_MS, accuracyOf} from './FixGate';
+import {type Course, CourseFinder, STANDSTILL_MS} from './CourseFinder';
+import {MAX_ACCELERATION_MS2, accuracyOf} from './FixGate';
 
-/** A parked receiver reports up to this speed, and more as its accuracy worsens. */
-const STANDSTILL_MS = 0.5;
+/** A parked receiver reports more speed as its accuracy worsens. */
 const STANDSTILL_MS_PER_ACCURACY_M = 0.04;
 /** Below this speed a receiver's course is noise. */
 const HEADING_MIN_MS = 1.5;
-/** How far back positions are compared when a fix has no speed. */
-const WINDOW_MS = 5000;
-const SHORTEST_BASELINE_MS = 800;
-// How far positions must move, in accuracies: within the window, or from where the car stood.
-const KEEPS_MOVING_ACCURACIES = 0.6;
-const SETS_OFF_ACCURACIES = 2.2;
-const CREEPS_OFF_ACCURACIES = 3;
-/** How far each fix pulls the standing place towards itself. */
-const REST_PULL = 0.03;
+/** An older fix says nothing of the next. */
+const FORGET_AFTER_MS = 10_000;
+/** A receiver that gave a speed within this means it when it says 0. */
+const ZERO_BELIEVED_FOR_MS = 5000;
 
 export interface Motion {
   /** Exactly 0 at a standstill. */
@@ -27,36 +21,24 @@ export interface Motion {
   /** Worked out from positions, so it lags and shares their errors. */
   derivedSpeed: boolean;
   derivedHeading: boolean;
+  /** How far a derived speed may be off. 0 for the receiver's own. */
+  doubtMs: number;
 }
-
-type Course = Pick<Motion, 'speedMs' | 'headingDeg'>;
-
-const UNKNOWN: Course = {speedMs: null, headingDeg: null};
-const STANDING: Course = {speedMs: 0, headingDeg: null};
-
-const speedBetween = (from: Fix, to: Fix): number =>
-  (distanceM(from, to) * 1000) / (to.at - from.at);
 
 /** Speed and heading: the receiver's where they are believable, otherwise from positions. */
 export class MotionMeter {
-  /** Newest first. */
-  private recent: Fix[] = [];
-  private speedMs: number | null = null;
-  /** The middle of the drift, while the car stands. */
-  private rest: Wgs84 | null = null;
+  private readonly finder = new CourseFinder();
+  private previous: {fix: Fix; speedMs: number | null} | null = null;
+  private reportedSpeedAt = -Infinity;
 
   reset(): void {
-    this.recent = [];
+    this.finder.reset();
+    this.previous = null;
+    this.reportedSpeedAt = -Infinity;
   }
 
   measure(fix: Fix): Motion {
-    this.recent = this.recent.filter(
-      (old, index) => fix.at - old.at <= WINDOW_MS * (index ? 1 : 2),
-    );
-    if (!this.recent.length) {
-      this.speedMs = this.rest = null;
-    }
-    const course = this.courseTo(fix);
+    const course = this.finder.courseTo(fix);
     const derivedSpeed = !this.isBelievable(fix, course);
     const rawMs = derivedSpeed ? course.speedMs : fix.speedMs;
     const floorMs =
@@ -71,79 +53,44 @@ export class MotionMeter {
     const headingDeg = derivedHeading
       ? course.headingDeg
       : fix.headingDeg! % 360;
-    this.recent.unshift(fix);
-    this.speedMs = speedMs;
-    const rest = this.rest ?? fix;
-    this.rest =
-      speedMs === 0
-        ? travel(rest, bearingDeg(rest, fix), REST_PULL * distanceM(rest, fix))
-        : null;
+    this.previous = {fix, speedMs};
+    this.reportedSpeedAt = fix.speedMs ? fix.at : this.reportedSpeedAt;
+    this.finder.settle(fix, speedMs === 0);
     return {
       speedMs,
       headingDeg: (speedMs ?? 0) >= HEADING_MIN_MS ? headingDeg : null,
       derivedSpeed,
       derivedHeading,
+      doubtMs: derivedSpeed ? this.finder.noiseMs : 0,
     };
   }
 
   private isBelievable({speedMs, at}: Fix, course: Course): boolean {
-    const previous = this.recent[0];
-    if (speedMs === null || !previous) {
+    const {previous} = this;
+    if (
+      speedMs === null ||
+      !previous ||
+      at - previous.fix.at > FORGET_AFTER_MS
+    ) {
       return speedMs !== null;
     }
     // Android reports an unknown speed as 0, however fast the positions move.
     if (
       speedMs === 0 &&
       course.speedMs !== 0 &&
-      this.recent.every(old => !old.speedMs)
+      !previous.fix.speedMs &&
+      at - this.reportedSpeedAt > ZERO_BELIEVED_FOR_MS
     ) {
       return false;
     }
     const reachMs =
-      MAX_ACCELERATION_MS2 * Math.max(0.5, (at - previous.at) / 1000);
+      MAX_ACCELERATION_MS2 * Math.max(0.5, (at - previous.fix.at) / 1000);
     return [
-      this.speedMs ?? speedMs,
-      speedMs ? previous.speedMs : null,
+      previous.speedMs ?? speedMs,
+      speedMs ? previous.fix.speedMs : null,
       course.speedMs,
     ].some(
       witness => witness !== null && Math.abs(witness - speedMs) <= reachMs,
     );
-  }
-
-  /** Measured over the shortest stretch that is longer than the error of its ends. */
-  private courseTo(fix: Fix): Course {
-    const earlier = this.recent.filter(
-      old => fix.at - old.at >= SHORTEST_BASELINE_MS,
-    );
-    if (!earlier.length) {
-      return UNKNOWN;
-    }
-    const accuracyM = accuracyOf(fix);
-    const stepMs = speedBetween(earlier[0], fix);
-    const clear = earlier.find(old => distanceM(old, fix) >= accuracyM);
-    const from = clear ?? earlier[earlier.length - 1];
-    const speedMs = speedBetween(from, fix);
-    const farthestM = Math.max(...earlier.map(old => distanceM(old, fix)));
-    const moving = this.rest
-      ? stepMs >= speedMs / 2 &&
-        (farthestM >= SETS_OFF_ACCURACIES * accuracyM ||
-          distanceM(this.rest, fix) >= CREEPS_OFF_ACCURACIES * accuracyM)
-      : farthestM >= KEEPS_MOVING_ACCURACIES * accuracyM;
-    if (!moving || stepMs < STANDSTILL_MS) {
-      const tooEarly =
-        this.speedMs === null && stepMs >= STANDSTILL_MS && earlier.length < 3;
-      return tooEarly ? UNKNOWN : STANDING;
-    }
-    // No car changes speed so fast: the position has slipped, unless the step before was alike.
-    const priorMs = earlier[1] ? speedBetween(earlier[1], earlier[0]) : null;
-    const reachMs = (MAX_ACCELERATION_MS2 / 2) * ((fix.at - from.at) / 1000);
-    // Fixes that come seldom have no step before them, and a slip matters less.
-    const seldom = fix.at - earlier[0].at >= WINDOW_MS / 2;
-    const vouched = [this.speedMs ?? (seldom ? speedMs : null), priorMs].some(
-      witness => witness !== null && Math.abs(witness - speedMs) <= reachMs,
-    );
-    return vouched && speedMs <= MAX_SPEED_MS
-      ? {speedMs, headingDeg: bearingDeg(from, fix)}
-      : {speedMs: this.speedMs, headingDeg: null};
   }
 }

@@ -18,9 +18,11 @@ const NO_READING: Reading = {at: -Infinity, kmh: null};
 export class Speedometer {
   useEcu = false;
   private gps = NO_READING;
+  private gpsDoubtKmh = 0;
   private ecu = NO_READING;
 
-  noteGps(at: number, speedMs: number | null): void {
+  noteGps(at: number, speedMs: number | null, doubtMs = 0): void {
+    this.gpsDoubtKmh = doubtMs * KMH_PER_MS;
     this.gps = {at, kmh: speedMs === null ? null : speedMs * KMH_PER_MS};
   }
 
@@ -46,6 +48,11 @@ export class Speedometer {
     const {kmh} = this.gps;
     const fresh = kmh !== null && at - this.gps.at < SPEED_EXPIRES_S * 1000;
     return this.ecuKmh(at) ?? (fresh ? kmh * factor : null);
+  }
+
+  /** How far the shown speed may be off, where it is worked out from positions. */
+  doubtKmh(at: number): number {
+    return this.ecuKmh(at) === null ? this.gpsDoubtKmh : 0;
   }
 
   private ecuKmh(at: number): number | null {

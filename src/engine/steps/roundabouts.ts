@@ -21,6 +21,7 @@ export function throughRoundabout(
 ): {draft: Draft; lastIndex: number} {
   const {graph, line, run} = course;
   let exit: number | null = 1;
+  let lastArmAtM: number | undefined;
   let index = entry.index + 1;
   for (; index < run.arcs.length - 1; index++) {
     const junction = junctionAt(course, index);
@@ -33,6 +34,11 @@ export function throughRoundabout(
     if (exit && junction.arms.some(arm => isExit(course, arm))) {
       exit++;
     }
+    if (
+      junction.arms.some(({road}) => graph.isDrivable(road.arc) && !road.ring)
+    ) {
+      lastArmAtM = junction.atM;
+    }
   }
   const leaves = index < run.arcs.length - 1;
   return {
@@ -40,6 +46,7 @@ export function throughRoundabout(
       ...roundabout(line, entry.atM, run.headM[index]),
       ...(leaves && new Road(graph, run.arcs[index + 1]).signs),
       roundaboutExit: leaves ? exit : null,
+      ...(leaves && exit && {lastArmAtM}),
     },
     lastIndex: index,
   };

@@ -1,8 +1,8 @@
 import {createI18n} from '../createI18n';
 import {createFormat} from '../format';
 
-const format = (locale, units = 'kmh', uses24 = true) =>
-  createFormat(createI18n(locale), units, uses24);
+const format = (locale, units = 'kmh', uses24 = true, region = null) =>
+  createFormat(createI18n(locale), units, uses24, region);
 const plain = text => text.replaceAll('\u00a0', ' ');
 
 test.each([
@@ -20,6 +20,15 @@ test.each([
   ['zh-HK', 'kmh', 3200, '3.2 公里'],
 ])('%s, %s: %d m reads %s', (locale, units, metres, text) => {
   expect(plain(format(locale, units).distance(metres).text)).toBe(text);
+});
+
+test('in Britain short distances are in yards, and heights still in feet', () => {
+  const british = format('en', 'mph', true, 'GB');
+  expect(
+    [150, 500, 800].map(metres => plain(british.distance(metres).text)),
+  ).toEqual(['160 yd', '550 yd', '0.5 mi']);
+  expect(plain(british.altitude(100).text)).toBe('328 ft');
+  expect(format('en', 'kmh', true, 'GB').distance(150).unit).toBe('m');
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import type {i18n} from 'i18next';
 
-import type {SpeedUnit} from '@/engine/geo/units';
+import type {DistanceUnits} from '@/engine/geo/units';
 import type {Phrase, Prompt} from '@/engine/guidance/Prompt';
 
 import {type Speaker, speakerOf} from './Speaker';
@@ -23,7 +23,11 @@ const secondsToSay = (text: string): number =>
     0,
   );
 
-function textOf(speaker: Speaker, units: SpeedUnit, prompt: Prompt): string {
+function textOf(
+  speaker: Speaker,
+  units: DistanceUnits,
+  prompt: Prompt,
+): string {
   switch (prompt.kind) {
     case 'turn':
       return spokenTurn(speaker, units, prompt);
@@ -44,7 +48,7 @@ function textOf(speaker: Speaker, units: SpeedUnit, prompt: Prompt): string {
 
 /** Words prompts in whatever language the instance has at the time. */
 export const createPhrase =
-  (translations: Pick<i18n, 't' | 'language'>, units: SpeedUnit): Phrase =>
+  (translations: Pick<i18n, 't' | 'language'>, units: DistanceUnits): Phrase =>
   prompt => {
     const text = textOf(speakerOf(translations), units, prompt);
     return {text, seconds: secondsToSay(text)};

@@ -1,7 +1,8 @@
 import {
+  type DistanceUnits,
   METRES_PER_FOOT,
   METRES_PER_MILE,
-  type SpeedUnit,
+  METRES_PER_YARD,
 } from '@/engine/geo/units';
 
 import type {Speaker} from './Speaker';
@@ -38,12 +39,21 @@ const SYSTEMS = {
     longM: METRES_PER_MILE,
     worded: MILES,
   },
+  'mph-yards': {
+    short: 'yd',
+    shortM: METRES_PER_YARD,
+    shortBelow: 650,
+    finest: 10,
+    long: 'mi',
+    longM: METRES_PER_MILE,
+    worded: MILES,
+  },
 } as const;
 
 /** Rounded as a passenger would say it. Singulars and fractions have words of their own. */
 export function spokenDistance(
   {t, amount}: Speaker,
-  units: SpeedUnit,
+  units: DistanceUnits,
   metres: number,
 ): string {
   const {short, shortM, shortBelow, finest, long, longM, worded} =
@@ -64,7 +74,7 @@ export function spokenDistance(
 /** "Continue for…", which is only for stretches of two units or more. */
 export function spokenStretch(
   {t, amount}: Speaker,
-  units: SpeedUnit,
+  units: DistanceUnits,
   metres: number,
 ): string {
   const {long, longM} = SYSTEMS[units];

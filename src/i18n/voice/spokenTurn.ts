@@ -1,4 +1,4 @@
-import type {SpeedUnit} from '@/engine/geo/units';
+import type {DistanceUnits} from '@/engine/geo/units';
 import type {TurnPrompt} from '@/engine/guidance/Prompt';
 import {
   SLIGHT_DEG,
@@ -136,11 +136,11 @@ function laneHint({t}: Speaker, lanes: Lane[]): string | null {
 
 export function spokenTurn(
   speaker: Speaker,
-  units: SpeedUnit,
-  {step, distanceM, brief, then, laneHint: wantsLanes}: TurnPrompt,
+  units: DistanceUnits,
+  {step, distanceM, brief, then, leaving, laneHint: wantsLanes}: TurnPrompt,
 ): string {
   const {t} = speaker;
-  const bare = actionOf(speaker, step);
+  const bare = leaving ? t('voice:roundabout.leave') : actionOf(speaker, step);
   const action = brief ? bare : withRoad(speaker, step, bare);
   const first =
     distanceM === null

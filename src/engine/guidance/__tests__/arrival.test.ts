@@ -114,3 +114,46 @@ test('an estimate that runs to the end of a long tunnel is no arrival', async ()
     1160,
   );
 });
+
+test('a red light in another street near the pin is no arrival', async () => {
+  const map = rightHandMap();
+  const route = [
+    [0, 0],
+    [0, 200],
+    [0, 600],
+    [300, 600],
+    [300, 245],
+  ];
+  map.road(route);
+  map.road([
+    [0, 200],
+    [600, 200],
+  ]);
+  const {states} = await guidedDrive(map, {
+    route,
+    driven: [
+      [0, 0],
+      [0, 200],
+      [600, 200],
+    ],
+    stops: [{atM: 500, seconds: 40}],
+    world: {findRoute: async () => null},
+  });
+  expect(states).not.toContain('arrived');
+});
+
+test('a car that parks within its accuracy of the last 30 m has arrived', async () => {
+  const {states} = await guidedDrive(crossroads(), {
+    route: [
+      [0, 0],
+      [0, 400],
+    ],
+    driven: [
+      [0, 0],
+      [0, 363],
+    ],
+    stops: [{atM: 362, seconds: 10}],
+    edit: fixes => fixes.map(fix => ({...fix, accuracyM: 12})),
+  });
+  expect(states.at(-1)).toBe('arrived');
+});

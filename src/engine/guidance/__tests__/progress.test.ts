@@ -263,3 +263,14 @@ test('a start beside the route’s way back does not skip to it', async () => {
   });
   expect(states).toEqual(['navigating', 'arrived']);
 });
+
+test('the countdown follows a queue that creeps too slowly to show a speed', async () => {
+  const {seconds, asks} = await guidedDrive(crossroads(), {
+    route: LEFT,
+    kmh: alongM => (alongM > 100 && alongM < 350 ? 1.5 : 50),
+  });
+  expect(asks).toEqual([]);
+  for (const {next, trueM} of seconds.filter(one => one.trueM < 490)) {
+    expect(Math.abs(next.distanceM - (500 - trueM))).toBeLessThan(45);
+  }
+});

@@ -287,3 +287,12 @@ test('a request that is never answered is made again', async () => {
   });
   expect(asks[1].second - asks[0].second).toBeLessThan(30);
 });
+
+test('dropped fixes do not put off a reroute', async () => {
+  const {asks} = await guidedDrive(map, {
+    route: ROUTE,
+    driven: MISSED,
+    gaps: [[670, 715]],
+  });
+  expect(asks[0].trueM).toBeLessThan(600 + 50 + 7 * 13.9);
+});

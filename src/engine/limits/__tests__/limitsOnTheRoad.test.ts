@@ -35,11 +35,11 @@ function roadOf(...parts: Tags[]) {
 
 test('report 3: a stretch without a limit shows none and warns of nothing', async () => {
   const drive = await driveOn(
-    roadOf({maxspeed: '100'}, {}, {maxspeed: '100'}),
+    roadOf({maxspeed: '50'}, {}, {maxspeed: '100'}),
     EAST,
-    {kmh: 90, driftM: 4},
+    {kmh: alongM => (alongM < 420 ? 45 : 90), driftM: 4},
   );
-  expect(signs(drive)).toEqual([100, null, 100]);
+  expect(signs(drive)).toEqual([50, null, 100]);
   expect(signs(between(drive, 420, 780))).toEqual([null]);
   expect(tones(drive)).toEqual([]);
 });
@@ -170,10 +170,17 @@ describe('overspeed', () => {
     ).toHaveLength(1);
   });
 
-  test('with the beep off the warning still shows', async () => {
+  test('with the beep off the warning still shows, and is spoken', async () => {
     const drive = await driveOn(fifty, EAST, {kmh: 70, config: {beep: false}});
     expect(drive[5].view.overspeed).toBe(true);
-    expect([...tones(drive), ...spoken(drive)]).toEqual([]);
+    expect(tones(drive)).toEqual([]);
+    expect(spoken(drive)).toEqual(['overspeed']);
+  });
+
+  test('with the voice off it still beeps', async () => {
+    const drive = await driveOn(fifty, EAST, {kmh: 70, config: {voice: false}});
+    expect(tones(drive)).toEqual(['overspeed']);
+    expect(spoken(drive)).toEqual([]);
   });
 
   test.each(['none', 'walk'])(

@@ -232,3 +232,11 @@ test('every prompt is a whole sentence in every language, and Chinese has no dig
     {seed: 6, numRuns: 300},
   );
 });
+
+test.each([
+  [90, 'In 100 yards, turn right'],
+  [450, 'In 500 yards, turn right'],
+  [800, 'In half a mile, turn right'],
+])('in Britain %d m is spoken as "%s"', (metres, text) => {
+  expect(say('en', turn({}, metres), 'mph-yards')).toBe(text);
+});
