@@ -74,6 +74,7 @@ export function Sheet({
                 role="heading"
                 weight="bold"
                 numberOfLines={3}
+                maxFontSizeMultiplier={1.5}
                 className="flex-1 text-xl">
                 {title}
               </Label>

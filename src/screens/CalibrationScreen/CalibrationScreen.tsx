@@ -16,7 +16,7 @@ import {ListRow} from '@/components/ListRow';
 import {Page} from '@/components/Page';
 import {SliderRow} from '@/components/SliderRow';
 import {useFormat} from '@/hooks/useFormat';
-import {ConfirmSheet} from '@/modals/ConfirmSheet';
+import {DiscardSheet} from '@/modals/DiscardSheet';
 import type {ScreenProps} from '@/navigation/ScreenParams';
 
 import {ADJUSTMENTS, OPTICAL, flipped} from './adjustments';
@@ -114,13 +114,9 @@ export function CalibrationScreen({
         factorInUse={profile.speedFactor}
         onMatched={speedFactor => change({speedFactor})}
       />
-      <ConfirmSheet
-        danger
+      <DiscardSheet
         visible={calibration.asking}
-        title={t('calibration.discard.title')}
-        message={t('calibration.discard.message')}
-        confirm={t('calibration.discard.confirm')}
-        decline={t('calibration.discard.keep')}
+        message={t('calibration.discardMessage')}
         onClose={calibration.stay}
         onConfirm={calibration.discard}
         onHidden={calibration.settle}

@@ -7,7 +7,7 @@ import {ButtonRow} from '@/components/ButtonRow';
 import {Label} from '@/components/Label';
 import {Page} from '@/components/Page';
 import {TextField} from '@/components/TextField';
-import {ConfirmSheet} from '@/modals/ConfirmSheet';
+import {DiscardSheet} from '@/modals/DiscardSheet';
 import {MAX_LABEL_LENGTH, type Place} from '@/models/Place';
 
 import {usePlaceForm} from '../usePlaceForm';
@@ -47,13 +47,9 @@ export function PlaceForm({place}: {place: Place}): ReactElement {
         )}
       </View>
       <PinEditor pin={form.pin} movedM={form.movedM} onMove={form.setPin} />
-      <ConfirmSheet
-        danger
+      <DiscardSheet
         visible={form.leaving}
-        title={t('edit.discardTitle')}
         message={t('edit.discardMessage')}
-        confirm={t('edit.discard')}
-        decline={t('edit.keep')}
         onConfirm={form.discard}
         onClose={form.stay}
       />

@@ -1,0 +1,21 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {ConfirmSheet} from './ConfirmSheet';
+import type {SheetState} from './Sheet';
+
+/** Asks before unsaved edits are lost. */
+export function DiscardSheet(
+  props: SheetState & {message: string; onConfirm: () => void},
+): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <ConfirmSheet
+      danger
+      title={t('discard.title')}
+      confirm={t('discard.confirm')}
+      decline={t('discard.keep')}
+      {...props}
+    />
+  );
+}
