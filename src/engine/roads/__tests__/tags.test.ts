@@ -138,6 +138,10 @@ test.each([
   [{'access:conditional': 'no @ (22:00-06:00 AND weight>7.5)'}, 0],
   [{'access:conditional': 'no @ (22:00-06:00)', motorcar: 'yes'}, 0],
   [{'motor_vehicle:conditional': 'yes @ (Mo-Fr 16:00-11:00;Sa)'}, 0],
+  [{'access:conditional': 'no @ (2019 Feb 01 - 2019 Jul 31)'}, 0],
+  [{'access:conditional': 'no @ (2019 Feb 01 - 2031 Jul 31)'}, BOTH_ENDS_ONLY],
+  [{'access:conditional': 'no @ (2019 Feb 01+)'}, BOTH_ENDS_ONLY],
+  [{'access:conditional': 'no @ (2000-0600)'}, BOTH_ENDS_ONLY],
   [{'hgv:conditional': 'no @ (22:00-06:00)'}, 0],
 ])(
   'a timed rule that bars cars keeps through traffic off: %j',

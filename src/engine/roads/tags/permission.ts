@@ -36,6 +36,10 @@ const LARGEST_CAR: Record<string, number> = {
   length: 6,
 };
 
+/** Roadworks stay on the map long after they end. No phone runs this in an earlier year. */
+const FIRST_YEAR_IN_USE = 2026;
+const ONE_DATED_SPAN = /^[ (]*20\d\d[ -]([a-z]{3}|\d\d-)[^;,+]*$/;
+
 function accessOf(value: string | undefined): Access | null {
   if (value === undefined) {
     return null;
@@ -86,10 +90,19 @@ function sparesCars(condition: string): boolean {
   );
 }
 
+const isLongOver = (condition: string): boolean =>
+  ONE_DATED_SPAN.test(condition) &&
+  // Without a second year it may run on into the next.
+  (condition.match(/20\d\d/g) ?? []).every(
+    (year, _, years) => +year + (years.length > 1 ? 0 : 1) < FIRST_YEAR_IN_USE,
+  );
+
 const barsCars = (rules: string): boolean =>
   [...rules.toLowerCase().matchAll(TIMED_RULE)].some(
     ([, value, condition]) =>
-      (accessOf(value) ?? 'open') !== 'open' && !sparesCars(condition),
+      (accessOf(value) ?? 'open') !== 'open' &&
+      !sparesCars(condition) &&
+      !isLongOver(condition),
   );
 
 /** Whether through traffic is kept out at some times. Cells outlast any hour, so it then counts as always. */
