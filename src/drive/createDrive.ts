@@ -53,8 +53,8 @@ export function createDrive(services: Services): Drive {
 
   return {
     start(plan) {
-      // "Start HUD" during guidance asks for the HUD, not for the route to be dropped.
-      if (plan.kind === 'free' && running?.world.real) {
+      // During a real drive, "Start HUD" or a demo link must not drop the route.
+      if (plan.kind !== 'guided' && running?.world.real) {
         return;
       }
       if (plan.kind === 'demo') {

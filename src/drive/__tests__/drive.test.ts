@@ -305,3 +305,20 @@ test.each(['kmh', 'mph'])(
     expect([...server.requests, ...trips()]).toEqual([]);
   },
 );
+
+test.each(['free', 'demo'])(
+  'a %s link during guidance changes nothing',
+  async kind => {
+    const {drive, play, view, store} = launch();
+    drive.start({kind: 'guided', destination});
+    await play(
+      fixesAlong([
+        [0, 10],
+        [0, 100],
+      ]),
+    );
+    drive.start({kind});
+    expect(store.get(drivePlanAtom).kind).toBe('guided');
+    expect(view().guidance).toMatchObject({state: 'navigating', destination});
+  },
+);
