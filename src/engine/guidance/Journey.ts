@@ -10,7 +10,7 @@ import {Itinerary} from './Itinerary';
 import {OFF_ROUTE_M, Progress} from './Progress';
 import {type OpenRequest, RouteRequests} from './RouteRequests';
 import type {StepReviser} from './StepReviser';
-import {distanceFrom, parkedAtPin, reachedEnd} from './arrival';
+import {parkedAtPin, reachedEnd, seeksSpace} from './arrival';
 import type {Match} from './placeAhead';
 
 export const OFF_ROUTE_S = 5;
@@ -28,8 +28,6 @@ const DRAWN_AWAY_M = 50;
 const LEAD_IN_FIT_M = 25;
 /** Following a route this far shows that it was a good one. */
 const SETTLED_M = 200;
-/** Off the route but this near the pin, the driver is looking for a space. */
-const PARKING_M = 60;
 
 /** Getting to one destination: its route, the progress along it, and reroutes. */
 export class Journey {
@@ -266,7 +264,7 @@ export class Journey {
     return (
       seconds + Math.min(unseenS, OFF_ROUTE_UNSEEN_S) >= OFF_ROUTE_S &&
       (away || car.odometerM - this.strayed.odometerM >= AGAINST_M) &&
-      distanceFrom(car, this.pin) > PARKING_M
+      !seeksSpace(car, progress, this.pin)
     );
   }
 }

@@ -16,9 +16,13 @@ const ON_THE_LINE_M = 15;
 const GARAGE_M = 200;
 /** Only a car that drives on the way the route ended can have passed its end between two fixes. */
 const OVERSHOOT_DEG = 45;
+/** Off the route but this near the pin, the driver is looking for a space; further out only at a car park's pace. */
+const PARKING_M = 60;
+const CAR_PARK_M = 100;
+const CAR_PARK_MS = 5.5;
 
 /** The nearer of the fix and its place on the road, since either may be the wrong one. */
-export const distanceFrom = (car: CarState, point: Wgs84): number =>
+const distanceFrom = (car: CarState, point: Wgs84): number =>
   Math.min(distanceM(car.position, point), distanceM(car.measured, point));
 
 /** Near the end both along the route and in a straight line. A fix may overshoot. */
@@ -43,6 +47,15 @@ export function reachedEnd(
     progress.remainingM <= ARRIVAL_M &&
     distanceM(car.position, end) <= ARRIVAL_M + overshootM
   );
+}
+
+export function seeksSpace(
+  car: CarState,
+  {remainingM}: Progress,
+  pin: Wgs84,
+): boolean {
+  const crawls = (car.speedMs ?? 0) <= CAR_PARK_MS && remainingM <= FAR_ROUND_M;
+  return distanceFrom(car, pin) <= (crawls ? CAR_PARK_M : PARKING_M);
 }
 
 export function parkedAtPin(

@@ -157,3 +157,20 @@ test('a car that parks within its accuracy of the last 30 m has arrived', async 
   });
   expect(states.at(-1)).toBe('arrived');
 });
+
+test('crawling round a car park beside the pin asks for no route', async () => {
+  const {asks} = await guidedDrive(crossroads(), {
+    route: [
+      [0, 0],
+      [0, 400],
+    ],
+    driven: [
+      [0, 0],
+      [0, 350],
+      [75, 350],
+      [75, 440],
+    ],
+    kmh: alongM => (alongM < 320 ? 50 : 12),
+  });
+  expect(asks).toEqual([]);
+});
