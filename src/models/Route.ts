@@ -65,8 +65,10 @@ export interface Route {
   steps: Step[];
   hasTolls: boolean;
   hasHighways: boolean;
-  /** The road that carries most of the route. */
+  /** The road that carries most of the route, or that tells it from its alternatives. */
   via: Names | null;
+  /** Its named roads, longest first. */
+  roads?: Names[];
 }
 
 export interface RouteOptions {

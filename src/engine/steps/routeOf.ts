@@ -52,11 +52,10 @@ export const finishSteps = (steps: Step[]): Step[] =>
 function* summarise(
   graph: RoadGraph | null,
   runs: Run[],
-): Job<Pick<Route, 'hasTolls' | 'hasHighways' | 'via'>> {
+): Job<Pick<Route, 'hasTolls' | 'hasHighways' | 'via' | 'roads'>> {
   let hasTolls = false;
   let hasHighways = false;
-  let via: {road: Road; metres: number} | undefined;
-  const metresOn = new Map<string, number>();
+  const named = new Map<string, {road: Road; metres: number}>();
   for (const run of runs) {
     for (let i = 0; graph && i < run.arcs.length; i++) {
       const road = new Road(graph, run.arcs[i]);
@@ -69,16 +68,18 @@ function* summarise(
           (graph.nodeFlags(graph.head(road.arc)) & NodeFlag.toll) !== 0);
       hasHighways ||= graph.roadClass(road.arc) === 'motorway';
       if (key) {
-        const metres = (metresOn.get(key) ?? 0) + drivenOn(run, i);
-        metresOn.set(key, metres);
-        via = via && via.metres >= metres ? via : {road, metres};
+        const metres = (named.get(key)?.metres ?? 0) + drivenOn(run, i);
+        named.set(key, {road, metres});
       }
       if (i % ARCS_PER_SLICE === 0) {
         yield;
       }
     }
   }
-  return {hasTolls, hasHighways, via: via ? viaOf(via.road) : null};
+  const roads = [...named.values()]
+    .sort((a, b) => b.metres - a.metres)
+    .flatMap(({road}) => viaOf(road) ?? []);
+  return {hasTolls, hasHighways, via: roads[0] ?? null, roads};
 }
 
 function viaOf({signs: {street, ref}, highway}: Road): Names | null {

@@ -3,6 +3,7 @@ import {type RoadGraph, buildGraph} from '@/engine/graph';
 import type {RoadCell} from '@/engine/roads/cell';
 import {describePaths} from '@/engine/routing';
 import {FURTHEST_TRIP_M, TripArea} from '@/engine/routing/TripArea';
+import {withDistinctVias} from '@/engine/steps/distinctVias';
 import type {Route} from '@/models/Route';
 import {ServiceError} from '@/services/ServiceError';
 import {runJob} from '@/services/jobs/runJob';
@@ -40,7 +41,7 @@ function graphKeeper(
 }
 
 const routesOf = ({graph, paths}: Plan): Promise<Route[]> =>
-  runJob(describePaths(graph, paths));
+  runJob(describePaths(graph, paths)).then(withDistinctVias);
 
 /** The router over cells. It takes as long as its downloads do. */
 export function routingOnDevice(roadData: RoadData): DeviceRouting {
