@@ -47,7 +47,7 @@ test('acceptance 12: when the adapter stops sending, the speed is GPS’s within
   const change = await installAdapter(page);
   await page.setViewportSize(SIDEWAYS);
   const profile = {...DEFAULT_PROFILE, obdDeviceId: 'elm', useEcuSpeed: true};
-  const fixes = Array.from({length: 7}, (_, second) => ({
+  const fixes = Array.from({length: 14}, (_, second) => ({
     lat: 48 + (second * 15) / 111_195,
     lon: 11,
     speedMs: 15,
@@ -57,17 +57,25 @@ test('acceptance 12: when the adapter stops sending, the speed is GPS’s within
   await phone.open('/hud', {
     pro: true,
     clock: true,
+    settings: {mapMode: 'off'},
     stored: {'profile/default': profile},
   });
   const speed = page.getByTestId('hud-speed');
   await expect(speed).toHaveAccessibleName(/72/);
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 500));
-  await phone.drive(fixes.slice(1, 4));
+  // The adapter answers in fragments, so every one of its timers has to run.
+  const drive = async some => {
+    for (const fix of some) {
+      await phone.moveTo(fix);
+      await phone.wait(1);
+    }
+  };
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await drive(fixes.slice(1, -3));
   await expect(speed).toHaveAccessibleName(/72/);
   await expect(page.getByTestId('hud-rpm')).toBeVisible();
 
   await change({stalled: true});
-  await phone.drive(fixes.slice(4));
+  await drive(fixes.slice(-3));
   await expect(speed).toHaveAccessibleName(/54/);
   await expect(page.getByTestId('hud-rpm')).toBeHidden();
 });

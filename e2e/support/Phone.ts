@@ -28,6 +28,8 @@ export interface TestFix {
   altitudeM?: number | null;
 }
 
+const SHEET_SETTLES_MS = 300;
+
 export const SIDEWAYS = {width: 844, height: 390};
 export const SMALL = {width: 320, height: 568};
 
@@ -115,8 +117,14 @@ export class Phone {
       : this.page.waitForTimeout(seconds * 1000));
   }
 
-  tap(name: string | RegExp) {
-    return this.page.getByRole('button', {name}).last().click();
+  async tap(name: string | RegExp) {
+    const button = this.page.getByRole('button', {name}).last();
+    await button.click({trial: true});
+    // On a busy machine a sliding sheet can look still for a frame, and then move from under the click.
+    if (await this.page.getByRole('dialog').count()) {
+      await this.page.waitForTimeout(SHEET_SETTLES_MS);
+    }
+    await button.click();
   }
 
   spoken(): Promise<string[]> {
