@@ -32,7 +32,7 @@ export class CellFeed<L extends Layer> {
 
   /** Without a `need`, only stored cells are used and no request is made. */
   want(keys: string[], need: Need | null): void {
-    if (need !== this.need || !sameItems(keys, this.keys)) {
+    if (!this.wants(keys, need)) {
       [this.keys, this.need] = [keys, need];
       this.cancel();
       void this.read();
@@ -45,8 +45,11 @@ export class CellFeed<L extends Layer> {
   /** As `want`, but reports the cells even if they are the same. */
   renew(keys: string[], need: Need | null): void {
     this.cells = null;
-    this.want(keys, need);
-    void this.read();
+    if (this.wants(keys, need)) {
+      void this.read();
+    } else {
+      this.want(keys, need);
+    }
   }
 
   /** Why a wanted cell is not at hand, if it is not. */
@@ -58,6 +61,10 @@ export class CellFeed<L extends Layer> {
     this.unsubscribe();
     this.cancel();
     this.reads++;
+  }
+
+  private wants(keys: string[], need: Need | null): boolean {
+    return need === this.need && sameItems(keys, this.keys);
   }
 
   private async read(): Promise<void> {

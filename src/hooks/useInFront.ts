@@ -9,8 +9,11 @@ function subscribe(listener: () => void): () => void {
 
 const inForeground = (): boolean => AppState.currentState !== 'background';
 
+export const useInForeground = (): boolean =>
+  useSyncExternalStore(subscribe, inForeground);
+
 /** Whether the driver can see this screen: it is on top, and so is the app. */
 export function useInFront(): boolean {
-  const foreground = useSyncExternalStore(subscribe, inForeground);
+  const foreground = useInForeground();
   return useIsFocused() && foreground;
 }

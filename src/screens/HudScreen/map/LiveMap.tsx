@@ -1,10 +1,11 @@
 import {atom, useAtomValue} from 'jotai';
-import {type ReactElement, memo, useMemo, useSyncExternalStore} from 'react';
+import {type ReactElement, memo, useMemo} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
-import {AppState, View} from 'react-native';
+import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
 import {driveViewAtom, sceneryAtom} from '@/atoms/drive';
+import {useInForeground} from '@/hooks/useInFront';
 
 import {MapCanvas} from './MapCanvas';
 import {type MapMode, mapTints} from './mapTints';
@@ -17,13 +18,6 @@ const hasMapAtom = atom(get => {
     (get(sceneryAtom).roads.length > 0 || Boolean(guidance?.route))
   );
 });
-
-const inFront = (): boolean => AppState.currentState !== 'background';
-
-function onAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 /** The 3D map. A GL context survives neither the background nor a new size, so each gets a fresh one. */
 export const LiveMap = memo(function LiveMapView({
@@ -38,7 +32,7 @@ export const LiveMap = memo(function LiveMapView({
   mode: MapMode;
 }): ReactElement | null {
   const tints = useMemo(() => mapTints(color, mode), [color, mode]);
-  const shown = useSyncExternalStore(onAppState, inFront);
+  const shown = useInForeground();
   if (!useAtomValue(hasMapAtom) || !shown) {
     return null;
   }
